@@ -1,0 +1,1 @@
+"""Pure functions on arrays and frames. No Flask, SQL or clock."""
