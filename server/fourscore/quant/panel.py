@@ -1,0 +1,126 @@
+"""Market data as session-by-company matrices, the input of the score and the backtest."""
+
+from dataclasses import dataclass
+from datetime import date
+
+import numpy as np
+import polars as pl
+from numpy.typing import NDArray
+
+from fourscore.quant.filings import prepare_filings
+from fourscore.quant.returns import (
+    add_adjustment_factor,
+    add_total_return,
+    align_actions,
+    compute_adjustments,
+)
+
+FloatArray = NDArray[np.float64]
+BoolArray = NDArray[np.bool_]
+IndexArray = NDArray[np.intp]
+
+
+@dataclass(frozen=True)
+class MarketData:
+    """The feed's tables, with an integer company_id in place of the ticker."""
+
+    companies: pl.DataFrame  # company_id, sector, delisted_on
+    prices: pl.DataFrame  # company_id, date, close
+    actions: pl.DataFrame
+    fundamentals: pl.DataFrame
+    index_members: pl.DataFrame
+    benchmark: pl.DataFrame
+
+
+@dataclass(frozen=True)
+class Panel:
+    """Each matrix has one row per session and one column per row of `companies`."""
+
+    sessions: list[date]
+    companies: pl.DataFrame
+    filings: pl.DataFrame
+    has_price: BoolArray
+    is_member: BoolArray
+    # These two hold NaN before a company's first price and repeat its last value over gaps.
+    adjusted_close: FloatArray
+    total_return_level: FloatArray
+    adjusted_dividend: FloatArray
+    benchmark_level: FloatArray
+
+    def find_columns(self, company_ids: pl.Series) -> IndexArray:
+        return np.searchsorted(self.companies["company_id"].to_numpy(), company_ids.to_numpy())
+
+
+def build_panel(market: MarketData) -> Panel:
+    companies = market.companies.sort("company_id")
+    sessions = market.prices["date"].unique().sort()
+    adjustments = compute_adjustments(market.prices, market.actions)
+    prices = add_adjustment_factor(add_total_return(market.prices, market.actions), adjustments)
+    prices = prices.with_columns(
+        level=(1 + pl.col("total_return").fill_null(0.0)).cum_prod().over("company_id")
+    )
+    dividends = add_adjustment_factor(align_actions(market.prices, market.actions), adjustments)
+
+    def pivot(rows: pl.DataFrame, value: pl.Expr) -> FloatArray:
+        matrix = np.full((len(sessions), len(companies)), np.nan)
+        matrix[
+            np.searchsorted(sessions.to_numpy(), rows["date"].to_numpy()),
+            np.searchsorted(companies["company_id"].to_numpy(), rows["company_id"].to_numpy()),
+        ] = rows.select(value).to_series().to_numpy()
+        return matrix
+
+    adjusted_close = pivot(prices, pl.col("close") * pl.col("adjustment_factor"))
+    payouts = _compute_delisting_levels(prices, market.actions).filter(
+        pl.col("date") <= sessions.max()
+    )
+    levels = pl.concat([prices.select(payouts.columns), payouts])
+    benchmark = sessions.to_frame().join_asof(market.benchmark.sort("date"), on="date")
+    return Panel(
+        sessions=sessions.to_list(),
+        companies=companies,
+        filings=prepare_filings(market.fundamentals, adjustments),
+        has_price=~np.isnan(adjusted_close),
+        is_member=_build_membership(market.index_members, sessions, companies),
+        adjusted_close=_fill_forward(adjusted_close),
+        total_return_level=_fill_forward(pivot(levels, pl.col("level"))),
+        adjusted_dividend=np.nan_to_num(
+            pivot(dividends, pl.col("dividend") * pl.col("adjustment_factor"))
+        ),
+        benchmark_level=benchmark["total_return_level"].to_numpy(),
+    )
+
+
+def find_month_starts(sessions: list[date]) -> list[int]:
+    """Return the index of each month's first session, which no later session can change."""
+    return [
+        index
+        for index in range(1, len(sessions))
+        if sessions[index].month != sessions[index - 1].month
+    ]
+
+
+def _compute_delisting_levels(prices: pl.DataFrame, actions: pl.DataFrame) -> pl.DataFrame:
+    last_prices = prices.group_by("company_id").agg(pl.col("date", "close", "level").last())
+    return last_prices.join(actions.filter(pl.col("type") == "delisting"), on="company_id").select(
+        "company_id",
+        date=pl.col("ex_date"),
+        level=pl.col("level") * pl.col("cash_per_share") / pl.col("close"),
+    )
+
+
+def _build_membership(
+    index_members: pl.DataFrame, sessions: pl.Series, companies: pl.DataFrame
+) -> BoolArray:
+    periods = companies.with_row_index("column").join(index_members, on="company_id")
+    starts = sessions.search_sorted(periods["start_date"], side="left")
+    ends = sessions.search_sorted(periods["end_date"].fill_null(date.max), side="left")
+    is_member = np.zeros((len(sessions), len(companies)), dtype=np.bool_)
+    for column, start, end in zip(periods["column"], starts, ends, strict=True):
+        is_member[start:end, column] = True
+    return is_member
+
+
+def _fill_forward(matrix: FloatArray) -> FloatArray:
+    for index in range(1, len(matrix)):
+        np.copyto(matrix[index], matrix[index - 1], where=np.isnan(matrix[index]))
+    return matrix
