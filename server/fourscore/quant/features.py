@@ -78,7 +78,7 @@ def compute_features(bars: Bars, session_indices: IndexArray) -> FeatureArray:
         )
     session_count, company_count = bars.close.shape
     features = np.empty((len(session_indices), company_count, len(FEATURE_NAMES)), np.float32)
-    block_width = max(1, _BLOCK_CELL_COUNT // session_count)
+    block_width = max(1, _BLOCK_CELL_COUNT // max(session_count, 1))
     for block_start in range(0, company_count, block_width):
         companies = slice(block_start, block_start + block_width)
         series = _RollingSeries(bars.select(companies=companies), session_indices)

@@ -1,0 +1,1 @@
+"""The smart target: model training, daily prediction and their read endpoints."""
