@@ -1,0 +1,3 @@
+from dev.control.panel import ControlPanel
+
+PANEL = ControlPanel("alerts", "Alerts and pushes")

@@ -1,0 +1,1 @@
+"""Sign-in, sessions, profiles and the subscription tier."""

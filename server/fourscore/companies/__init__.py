@@ -1,0 +1,1 @@
+"""Companies, their prices and corporate actions, and search."""

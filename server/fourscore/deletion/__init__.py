@@ -1,0 +1,1 @@
+"""Account deletion, which spans every package that stores personal data."""

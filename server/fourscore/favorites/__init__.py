@@ -1,0 +1,1 @@
+"""The companies that a user follows, with their alert settings."""

@@ -1,0 +1,1 @@
+"""Jobs that run several packages in order."""

@@ -1,0 +1,8 @@
+"""Create the alerts tables."""
+
+revision = "0010"
+down_revision = "0009"
+
+
+def upgrade() -> None:
+    pass
