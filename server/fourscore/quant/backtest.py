@@ -10,7 +10,8 @@ import numpy as np
 import polars as pl
 
 from fourscore.quant.factors import add_total, compute_member_sub_scores
-from fourscore.quant.panel import BoolArray, FloatArray, IndexArray, Panel, find_month_starts
+from fourscore.quant.matrices import BoolArray, FloatArray, IndexArray
+from fourscore.quant.panel import Panel, find_month_starts
 
 TRACK_RECORD_YEARS = 5
 # Lowest and highest total of each band, top band first.

@@ -73,7 +73,7 @@ def add_total(sub_scores: pl.DataFrame, weights: pl.DataFrame) -> pl.DataFrame:
 
 def get_comparison_group(metric: Metric) -> list[str]:
     """Return the columns that define the companies against which `metric` is ranked."""
-    return ["date"] if metric.factor is Factor.MOMENTUM else ["date", "sector"]
+    return ["date", "sector"] if metric.factor.is_ranked_within_sector else ["date"]
 
 
 def _rank_metric(metric: Metric) -> pl.Expr:

@@ -8,7 +8,8 @@ import numpy as np
 import polars as pl
 
 from fourscore.quant.filings import MAX_FILING_AGE, join_latest_filing
-from fourscore.quant.panel import FloatArray, Panel
+from fourscore.quant.matrices import FloatArray
+from fourscore.quant.panel import Panel
 
 SESSIONS_PER_MONTH = 21
 SESSIONS_PER_YEAR = 252
@@ -22,6 +23,10 @@ class Factor(StrEnum):
     VALUE = "value"
     GROWTH = "growth"
     MOMENTUM = "momentum"
+
+    @property
+    def is_ranked_within_sector(self) -> bool:
+        return self is not Factor.MOMENTUM
 
 
 class Direction(IntEnum):
@@ -50,6 +55,7 @@ def _define_metrics() -> tuple[Metric, ...]:
     revenue, earnings = pl.col("revenue_ttm"), pl.col("net_income_ttm")
     operating_income, cash_flow = pl.col("operating_income_ttm"), pl.col("operating_cash_flow_ttm")
     assets, equity, debt = pl.col("total_assets"), pl.col("total_equity"), pl.col("total_debt")
+    free_cash_flow = cash_flow - pl.col("capex_ttm")
     market_value = pl.col("adjusted_close") * pl.col("adjusted_shares")
     enterprise_value = market_value + debt - pl.col("cash")
     net_margin = _divide(earnings, revenue)
@@ -68,7 +74,7 @@ def _define_metrics() -> tuple[Metric, ...]:
         ("debt_to_assets", quality, lower, _divide(debt, assets)),
         ("earnings_variability", quality, lower, pl.col("earnings_variability")),
         ("earnings_yield", value, higher, _divide(earnings, market_value)),
-        ("free_cash_flow_yield", value, higher, _divide(cash_flow - pl.col("capex_ttm"), market_value)),
+        ("free_cash_flow_yield", value, higher, _divide(free_cash_flow, market_value)),
         ("sales_yield", value, higher, _divide(revenue, market_value)),
         ("book_yield", value, higher, _divide(equity, market_value)),
         ("operating_yield", value, higher, _divide(operating_income, enterprise_value)),

@@ -5,19 +5,22 @@ from datetime import date
 
 import numpy as np
 import polars as pl
-from numpy.typing import NDArray
 
 from fourscore.quant.filings import prepare_filings
+from fourscore.quant.matrices import (
+    BoolArray,
+    FloatArray,
+    IndexArray,
+    build_membership,
+    fill_forward,
+    pivot_rows,
+)
 from fourscore.quant.returns import (
     add_adjustment_factor,
     add_total_return,
     align_actions,
     compute_adjustments,
 )
-
-FloatArray = NDArray[np.float64]
-BoolArray = NDArray[np.bool_]
-IndexArray = NDArray[np.intp]
 
 
 @dataclass(frozen=True)
@@ -62,12 +65,7 @@ def build_panel(market: MarketData) -> Panel:
     dividends = add_adjustment_factor(align_actions(market.prices, market.actions), adjustments)
 
     def pivot(rows: pl.DataFrame, value: pl.Expr) -> FloatArray:
-        matrix = np.full((len(sessions), len(companies)), np.nan)
-        matrix[
-            np.searchsorted(sessions.to_numpy(), rows["date"].to_numpy()),
-            np.searchsorted(companies["company_id"].to_numpy(), rows["company_id"].to_numpy()),
-        ] = rows.select(value).to_series().to_numpy()
-        return matrix
+        return pivot_rows(rows, value, sessions, companies["company_id"])
 
     adjusted_close = pivot(prices, pl.col("close") * pl.col("adjustment_factor"))
     payouts = _compute_delisting_levels(prices, market.actions).filter(
@@ -80,9 +78,9 @@ def build_panel(market: MarketData) -> Panel:
         companies=companies,
         filings=prepare_filings(market.fundamentals, adjustments),
         has_price=~np.isnan(adjusted_close),
-        is_member=_build_membership(market.index_members, sessions, companies),
-        adjusted_close=_fill_forward(adjusted_close),
-        total_return_level=_fill_forward(pivot(levels, pl.col("level"))),
+        is_member=build_membership(market.index_members, sessions, companies["company_id"]),
+        adjusted_close=fill_forward(adjusted_close),
+        total_return_level=fill_forward(pivot(levels, pl.col("level"))),
         adjusted_dividend=np.nan_to_num(
             pivot(dividends, pl.col("dividend") * pl.col("adjustment_factor"))
         ),
@@ -106,21 +104,3 @@ def _compute_delisting_levels(prices: pl.DataFrame, actions: pl.DataFrame) -> pl
         date=pl.col("ex_date"),
         level=pl.col("level") * pl.col("cash_per_share") / pl.col("close"),
     )
-
-
-def _build_membership(
-    index_members: pl.DataFrame, sessions: pl.Series, companies: pl.DataFrame
-) -> BoolArray:
-    periods = companies.with_row_index("column").join(index_members, on="company_id")
-    starts = sessions.search_sorted(periods["start_date"], side="left")
-    ends = sessions.search_sorted(periods["end_date"].fill_null(date.max), side="left")
-    is_member = np.zeros((len(sessions), len(companies)), dtype=np.bool_)
-    for column, start, end in zip(periods["column"], starts, ends, strict=True):
-        is_member[start:end, column] = True
-    return is_member
-
-
-def _fill_forward(matrix: FloatArray) -> FloatArray:
-    for index in range(1, len(matrix)):
-        np.copyto(matrix[index], matrix[index - 1], where=np.isnan(matrix[index]))
-    return matrix

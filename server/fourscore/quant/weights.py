@@ -13,8 +13,9 @@ import polars as pl
 from scipy.optimize import brentq
 
 from fourscore.quant.factors import compute_member_sub_scores
+from fourscore.quant.matrices import FloatArray
 from fourscore.quant.metrics import SESSIONS_PER_YEAR, Factor
-from fourscore.quant.panel import FloatArray, Panel, find_month_starts
+from fourscore.quant.panel import Panel, find_month_starts
 
 MIN_WEIGHT = 0.10
 MAX_WEIGHT = 0.40

@@ -1,0 +1,1 @@
+"""Daily scores, rankings and the track record."""
