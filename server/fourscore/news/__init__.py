@@ -1,0 +1,1 @@
+"""Headlines from publishers' RSS and Atom feeds, tagged with companies."""

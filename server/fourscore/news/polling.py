@@ -1,0 +1,3 @@
+def poll_publishers() -> int:
+    """Return the number of new articles."""
+    return 0

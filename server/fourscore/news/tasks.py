@@ -1,0 +1,3 @@
+from fourscore.core.task_queue import Schedule
+
+SCHEDULE: Schedule = {}

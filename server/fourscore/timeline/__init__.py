@@ -1,0 +1,1 @@
+"""The community timeline and its moderation."""
