@@ -1,0 +1,1 @@
+"""The practice portfolio: virtual cash, traded at the last price."""
