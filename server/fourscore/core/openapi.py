@@ -51,6 +51,9 @@ def _flatten_schema_names(document: dict[str, Any]) -> dict[str, Any]:
     schemas: dict[str, Any] = {}
     for qualified_name, schema in flattened["components"]["schemas"].items():
         name = qualified_name.rpartition(".")[2]
+        # APIFlask swallows a generation error and documents an empty object instead.
+        if schema == {"type": "object", "title": name}:
+            raise ValueError(f"pydantic could not generate the schema {name!r}")
         if schemas.setdefault(name, schema) != schema:
             raise ValueError(f"two different schemas are named {name!r}")
     flattened["components"]["schemas"] = schemas

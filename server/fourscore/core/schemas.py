@@ -35,9 +35,13 @@ class ResponseSchema(BaseModel):
         validate_by_name=True,
         serialize_by_alias=True,
         from_attributes=True,
-        json_schema_mode_override="serialization",
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
+        """Describe what is serialized. APIFlask asks for what is accepted, which is looser."""
+        return super().model_json_schema(*args, **{**kwargs, "mode": "serialization"})
 
 
 class ErrorResponse(ResponseSchema):

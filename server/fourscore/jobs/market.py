@@ -55,8 +55,9 @@ def is_daily_update_due() -> bool:
     return db.session.get(DailyUpdate, get_last_closed_session(get_now())) is None
 
 
-def run_quote_update() -> None:
-    if refresh_quotes(get_settings().market_data_url):
+def run_quote_update(location: str | None = None) -> None:
+    """Refresh quotes from the feed at `location`, by default MARKET_DATA_URL."""
+    if refresh_quotes(location or get_settings().market_data_url):
         publish_change("companies", "favorites", "rankings", "analysts", "practice")
 
 
