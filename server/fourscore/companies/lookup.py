@@ -12,7 +12,6 @@ from fourscore.core.database import db
 from fourscore.core.errors import NotFoundError
 from fourscore.core.market_calendar import get_exchange_date, is_data_stale
 
-
 # Built once: most market routes run it.
 _COMPANY_STATEMENT = select(Company).where(Company.ticker == bindparam("ticker"))
 

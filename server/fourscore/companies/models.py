@@ -71,7 +71,9 @@ class Price(Base):
     __tablename__ = "prices"
     __table_args__ = (CheckConstraint("close > 0", name="close_positive"),)
 
-    company_id: Mapped[CompanyId] = mapped_column(primary_key=True)
+    # No foreign key: checking one per row doubles the import time. The importer resolves every
+    # id, and companies are never deleted.
+    company_id: Mapped[int] = mapped_column(primary_key=True)
     date: Mapped[dt.date] = mapped_column(primary_key=True)
     open: Mapped[float | None]
     high: Mapped[float | None]

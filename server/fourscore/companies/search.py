@@ -2,13 +2,12 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, case, false, func, or_, select
+from sqlalchemy import ColumnElement, case, func, or_, select
 
 from fourscore.companies.models import Company, TickerChange
 from fourscore.companies.search_terms import split_words
 from fourscore.core.database import db
 
-MIN_SUBSTRING_LENGTH = 4
 MIN_TYPO_LENGTH = 4
 MIN_TWO_TYPO_LENGTH = 5
 MAX_TYPO_LENGTH = 40
@@ -34,7 +33,6 @@ def _find_matches(term: str, limit: int) -> Sequence[Company]:
         ticker.startswith(term.upper()),
         Company.search_terms.startswith(f" {term}"),
         Company.search_terms.contains(f" {term}"),
-        Company.search_terms.contains(term) if len(term) >= MIN_SUBSTRING_LENGTH else false(),
     ]
     rank = case(*((condition, index) for index, condition in enumerate(conditions)))
     return _list_ranked(or_(*conditions), rank, limit)
@@ -53,7 +51,11 @@ def _find_similar(term: str, limit: int) -> Sequence[Company]:
         func.levenshtein_less_equal(term, func.left(candidate, length), max_distance)
         for length in (len(term), len(term) + 1)
     )
-    distance = select(func.min(func.least(*prefix_distances))).scalar_subquery()
+    # A match inside a word ("soft" in Microsoft) counts as one typo.
+    distance = case(
+        (Company.search_terms.contains(term), 1),
+        else_=select(func.min(func.least(*prefix_distances))).scalar_subquery(),
+    )
     return _list_ranked(distance <= max_distance, distance, limit)
 
 

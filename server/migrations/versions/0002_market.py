@@ -77,7 +77,9 @@ def upgrade() -> None:
         sa.Column("price", sa.Double(), nullable=False),
         sa.Column("quoted_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("price > 0", name=op.f("ck_quotes_price_positive")),
-        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_quotes_company_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_quotes_company_id")
+        ),
         sa.PrimaryKeyConstraint("company_id", name=op.f("pk_quotes")),
     )
     op.create_table(
@@ -223,9 +225,6 @@ def upgrade() -> None:
         sa.Column("close", sa.Double(), nullable=False),
         sa.Column("volume", sa.Double(), nullable=True),
         sa.CheckConstraint("close > 0", name=op.f("ck_prices_close_positive")),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_prices_company_id")
-        ),
         sa.PrimaryKeyConstraint("company_id", "date", name=op.f("pk_prices")),
     )
     op.create_table(

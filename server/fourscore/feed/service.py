@@ -1,0 +1,164 @@
+"""Imports a market data feed. docs/feed-format.md defines the format."""
+
+import logging
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+
+import polars as pl
+from sqlalchemy import func, select, text
+
+from fourscore.companies.market_models import FeedState
+from fourscore.core.context import get_now
+from fourscore.core.database import db
+from fourscore.core.locks import hold_job_lock
+from fourscore.feed.bulk_writes import upsert_rows
+from fourscore.feed.errors import InvalidFeedError
+from fourscore.feed.latest_prices import update_latest_prices
+from fourscore.feed.listings import load_company_ids, rename_companies, store_companies
+from fourscore.feed.logos import store_logos
+from fourscore.feed.manifest import LOGOS_TABLE, MANIFEST_PATH, Manifest, ManifestFile
+from fourscore.feed.models import ImportedFile
+from fourscore.feed.parsing import parse_table
+from fourscore.feed.source import read_feed_file, read_manifest
+from fourscore.feed.table_storage import MODEL_BY_TABLE, store_rows
+from fourscore.feed.tables import TABLES
+
+logger = logging.getLogger(__name__)
+
+IMPORT_JOB_NAME = "feed-import"
+
+
+def import_feed(location: str, report_progress: Callable[[str], None]) -> None:
+    """Import the changed files of the feed at a URL or directory, in one transaction."""
+    with hold_job_lock(IMPORT_JOB_NAME), _begin_feed_transaction():
+        manifest = read_manifest(location)
+        state = db.session.scalar(select(FeedState))
+        if state:
+            _check_data_kind(manifest, state)
+            _check_as_of(manifest, state)
+        files = _list_changed_files(manifest)
+        report_progress(
+            f"Importing the feed of {manifest.as_of}: "
+            f"{len(files)} of {len(manifest.files)} files changed"
+        )
+        if files:
+            _import_files(location, manifest, files, state, report_progress)
+        _save_state(manifest)
+
+
+def refresh_quotes(location: str) -> int:
+    """Import only the feed's changed quotes files, and return the number of quotes in them."""
+    with _begin_feed_transaction():
+        state = db.session.scalar(select(FeedState))
+        if state is None:
+            return 0
+        manifest = read_manifest(location)
+        _check_data_kind(manifest, state)
+        files = [file for file in _list_changed_files(manifest) if file.table == "quotes"]
+        company_ids = load_company_ids()
+        quoted_ids: set[int] = set()
+        for file in files:
+            rows = _read_rows(location, manifest, file)
+            # A company that lists or is renamed today is unknown until the next full import.
+            known_rows = rows.filter(pl.col("ticker").is_in(list(company_ids)))
+            if skipped_count := rows.height - known_rows.height:
+                logger.warning("%s: skipped %d rows with unknown tickers", file.path, skipped_count)
+            store_rows(file, known_rows, company_ids, manifest.as_of)
+            quoted_ids.update(company_ids[ticker] for ticker in known_rows["ticker"])
+        if quoted_ids:
+            update_latest_prices(quoted_ids)
+            _record_files(files)
+        return len(quoted_ids)
+
+
+@contextmanager
+def _begin_feed_transaction() -> Iterator[None]:
+    """Commit or roll back the block, after waiting for any other writer of feed data."""
+    try:
+        db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("feed", 0))))
+        yield
+        db.session.commit()
+    finally:
+        db.session.rollback()
+
+
+def _import_files(
+    location: str,
+    manifest: Manifest,
+    files: list[ManifestFile],
+    state: FeedState | None,
+    report_progress: Callable[[str], None],
+) -> None:
+    _import_companies(location, manifest, files, state)
+    company_ids = load_company_ids()
+    table_files = [file for file in files if file.table in MODEL_BY_TABLE]
+    for number, file in enumerate(table_files, start=1):
+        rows = _read_rows(location, manifest, file)
+        store_rows(file, rows, company_ids, manifest.as_of)
+        report_progress(f"[{number}/{len(table_files)}] {file.path}: {rows.height:,} rows")
+    logo_files = [file for file in files if file.table == LOGOS_TABLE]
+    stored_logo_files = store_logos(location, logo_files, company_ids)
+    _record_files([file for file in files if file.table != LOGOS_TABLE] + stored_logo_files)
+
+    # Autovacuum cannot see this transaction's rows, and the next queries need their statistics.
+    table_names = {MODEL_BY_TABLE[file.table].__tablename__ for file in table_files}
+    db.session.execute(text(f"ANALYZE {', '.join(['companies', *sorted(table_names)])}"))
+    update_latest_prices(company_ids.values())
+
+
+def _import_companies(
+    location: str, manifest: Manifest, files: list[ManifestFile], state: FeedState | None
+) -> None:
+    companies, changes = (
+        [_read_rows(location, manifest, file) for file in files if file.table == table]
+        for table in ("companies", "ticker_changes")
+    )
+    if state and companies and changes:
+        rename_companies(pl.concat(changes), set(pl.concat(companies)["ticker"]), state.as_of)
+    for rows in companies:
+        store_companies(rows)
+
+
+def _read_rows(location: str, manifest: Manifest, file: ManifestFile) -> pl.DataFrame:
+    content = read_feed_file(location, file)
+    return parse_table(content, file.path, TABLES[file.table], manifest.as_of)
+
+
+def _check_data_kind(manifest: Manifest, state: FeedState) -> None:
+    if manifest.is_simulated != state.is_simulated:
+        stored_kind = "simulated" if state.is_simulated else "real"
+        raise InvalidFeedError(
+            MANIFEST_PATH,
+            f"isSimulated is {str(manifest.is_simulated).lower()}, but the database holds "
+            f"{stored_kind} data; set DATABASE_URL to another database",
+        )
+
+
+def _check_as_of(manifest: Manifest, state: FeedState) -> None:
+    if manifest.as_of < state.as_of:
+        problem = f"asOf is {manifest.as_of}, which is before the imported {state.as_of}"
+        raise InvalidFeedError(MANIFEST_PATH, problem)
+
+
+def _list_changed_files(manifest: Manifest) -> list[ManifestFile]:
+    imported = set(db.session.execute(select(ImportedFile.path, ImportedFile.sha256)))
+    return [file for file in manifest.files if (file.path, file.sha256) not in imported]
+
+
+def _record_files(files: list[ManifestFile]) -> None:
+    schema = {"path": pl.String, "sha256": pl.String}
+    rows = pl.DataFrame([(file.path, file.sha256) for file in files], schema, orient="row")
+    upsert_rows(ImportedFile, rows, ["path"])
+
+
+def _save_state(manifest: Manifest) -> None:
+    db.session.merge(
+        FeedState(
+            id=1,
+            source=manifest.source,
+            is_simulated=manifest.is_simulated,
+            as_of=manifest.as_of,
+            benchmark_name=manifest.benchmark_name,
+            imported_at=get_now(),
+        )
+    )
