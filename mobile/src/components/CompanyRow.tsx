@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { formatPercentChange, formatPrice, getChangeColor, type Numeric } from '../format/number';
+import { describeScore } from '../format/score';
+import { type ColorName, sizes, spacing } from '../theme';
+import { Sparkline } from './charts/Sparkline';
+import { CompanyLogo } from './CompanyLogo';
+import { ScoreRing } from './ScoreRing';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface RowCompany {
+  ticker: string;
+  name: string;
+  logoUrl?: string | null;
+  lastPrice?: Numeric;
+  changePct?: Numeric;
+  score?: number | null;
+}
+
+interface Props {
+  company: RowCompany;
+  rank?: number;
+  sparkline?: readonly number[];
+  /** Replaces the company's name. */
+  subtitle?: string;
+  /** Replaces the last price. */
+  value?: string;
+  /** Replaces the daily change. */
+  detail?: { text: string; color: ColorName };
+  /** Defaults to opening the Company screen. */
+  onPress?: () => void;
+}
+
+/** The narrowest window, in font-scaled points, that leaves room for a sparkline or a rank. */
+const WIDE_WINDOW = 360;
+
+export function CompanyRow({
+  company,
+  rank,
+  sparkline,
+  subtitle = company.name,
+  value = formatPrice(company.lastPrice),
+  detail = {
+    text: formatPercentChange(company.changePct),
+    color: getChangeColor(company.changePct),
+  },
+  onPress,
+}: Props) {
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= WIDE_WINDOW;
+  const { ticker, logoUrl, score } = company;
+  return (
+    <Touchable
+      aria-label={[ticker, subtitle, value, detail.text, describeScore(score)].join(', ')}
+      onPress={onPress ?? (() => navigation.navigate('Company', { ticker }))}
+      style={styles.row}
+    >
+      {rank !== undefined && isWide && (
+        <Text variant="figureSmall" color="textTertiary" style={styles.rank}>
+          {rank}
+        </Text>
+      )}
+      <CompanyLogo ticker={ticker} logoUrl={logoUrl} />
+      <Column fill>
+        <Text variant="figureStrong" numberOfLines={1}>
+          {ticker}
+        </Text>
+        <Text variant="caption" color="textTertiary" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      </Column>
+      {sparkline && isWide && <Sparkline values={sparkline} />}
+      <Column align="flex-end" style={styles.figures}>
+        <Text variant="figureStrong">{value}</Text>
+        <Text variant="figureSmall" color={detail.color}>
+          {detail.text}
+        </Text>
+      </Column>
+      <ScoreRing score={score} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm + 2,
+    minHeight: sizes.row,
+    paddingVertical: spacing.sm,
+  },
+  rank: { minWidth: 15, marginRight: -2 },
+  figures: { minWidth: 60 },
+});

@@ -1,0 +1,3 @@
+export function AnalystsSection(_props: { ticker: string }) {
+  return null;
+}

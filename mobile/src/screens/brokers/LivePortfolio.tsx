@@ -1,0 +1,3 @@
+export function LivePortfolio() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EarningsSection(_props: { ticker: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CompanyNewsSection(_props: { ticker: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TopNewsSection() {
+  return null;
+}

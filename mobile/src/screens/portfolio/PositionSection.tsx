@@ -1,0 +1,3 @@
+export function PositionSection(_props: { ticker: string }) {
+  return null;
+}
