@@ -1,0 +1,1 @@
+"""Analysts' price targets and ratings, and the record of each firm."""

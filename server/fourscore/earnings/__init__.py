@@ -1,0 +1,1 @@
+"""Quarterly results against expectations, and the earnings calendar."""

@@ -1,0 +1,3 @@
+from tests.analysts.conftest import company
+
+__all__ = ["company"]
