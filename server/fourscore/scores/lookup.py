@@ -13,7 +13,7 @@ from fourscore.scores.models import Score, ScoreDay, ScoreDetail
 from fourscore.scores.schemas import CompanyScore, FactorWeights, ScoreHistory, ScorePeers
 from fourscore.scores.service import HISTORY_PERIOD
 
-PEER_COUNT = 5
+PEER_COUNT = 3
 
 
 def get_scores_as_of() -> date | None:
