@@ -1,0 +1,1 @@
+"""Verifies store purchases and keeps entitlements in step with them."""
