@@ -50,7 +50,7 @@ _VARIANCE_FLOOR = 1e-8
 # A log return below this magnitude is rounding error from the price adjustment.
 _RETURN_TOLERANCE = 1e-9
 # Cells per block of companies, sized so that a block's series stay in the CPU cache.
-_BLOCK_CELL_COUNT = 32_768
+_BLOCK_CELL_COUNT = 16_384
 
 
 @dataclass(frozen=True)

@@ -5,6 +5,7 @@ from datetime import date
 import polars as pl
 from sqlalchemy import select
 
+from fourscore.companies.adjustments import ACTION_SCHEMA, select_adjustment_actions
 from fourscore.companies.models import CorporateAction, Price
 from fourscore.core.frames import read_frame
 from fourscore.core.market_calendar import add_sessions
@@ -14,13 +15,6 @@ _PRICE_SCHEMA = {
     "company_id": pl.Int64,
     "date": pl.Date,
     **dict.fromkeys(("open", "high", "low", "close", "volume"), pl.Float64),
-}
-_ACTION_SCHEMA = {
-    "company_id": pl.Int64,
-    "ex_date": pl.Date,
-    "type": pl.String,
-    "split_ratio": pl.Float64,
-    "cash_per_share": pl.Float64,
 }
 
 
@@ -34,7 +28,7 @@ def load_price_panel(
     )
     if company_ids is not None:
         prices = prices.where(Price.company_id.in_(company_ids))
-    actions = select(*(getattr(CorporateAction, name) for name in _ACTION_SCHEMA)).where(
+    actions = select_adjustment_actions().where(
         CorporateAction.ex_date.between(first_session, last_session)
     )
-    return build_price_panel(read_frame(prices, _PRICE_SCHEMA), read_frame(actions, _ACTION_SCHEMA))
+    return build_price_panel(read_frame(prices, _PRICE_SCHEMA), read_frame(actions, ACTION_SCHEMA))

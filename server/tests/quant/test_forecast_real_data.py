@@ -1,8 +1,8 @@
 import polars as pl
 import pytest
 
-from benchmarks.feed_frames import read_feed_table
 from benchmarks.forecast_accuracy import PUBLISHED_PERIOD_START
+from benchmarks.support.feed_frames import read_feed_table
 from fourscore.quant.forecast import run_walk_forward
 from fourscore.quant.forecast_accuracy import measure_accuracy
 from fourscore.quant.forecast_samples import build_price_panel, build_samples
