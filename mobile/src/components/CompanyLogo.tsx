@@ -30,7 +30,7 @@ export function CompanyLogo({ ticker, logoUrl, size = sizes.logo }: Props) {
           recyclingKey={ticker}
           contentFit="contain"
           onError={() => setFailedUrl(logoUrl)}
-          style={{ width: size * 0.68, height: size * 0.68 }}
+          style={{ width: size, height: size }}
         />
       ) : (
         <Text variant="figureSmallStrong" color="textSecondary" allowFontScaling={false}>
@@ -48,5 +48,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.md,
     backgroundColor: colors.surfaceStrong,
   },
-  logoTile: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.white },
+  logoTile: { overflow: 'hidden', backgroundColor: colors.white },
 }));

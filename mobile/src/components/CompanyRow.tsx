@@ -7,7 +7,7 @@ import { type ColorName, sizes, spacing } from '../theme';
 import { Sparkline } from './charts/Sparkline';
 import { CompanyLogo } from './CompanyLogo';
 import { ScoreRing } from './ScoreRing';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,6 +23,8 @@ export interface RowCompany {
 interface Props {
   company: RowCompany;
   rank?: number;
+  /** Small text after the ticker, such as the exchange. */
+  note?: string | null;
   sparkline?: readonly number[];
   /** Replaces the company's name. */
   subtitle?: string;
@@ -40,6 +42,7 @@ const WIDE_WINDOW = 360;
 export function CompanyRow({
   company,
   rank,
+  note,
   sparkline,
   subtitle = company.name,
   value = formatPrice(company.lastPrice),
@@ -55,7 +58,9 @@ export function CompanyRow({
   const { ticker, logoUrl, score } = company;
   return (
     <Touchable
-      aria-label={[ticker, subtitle, value, detail.text, describeScore(score)].join(', ')}
+      aria-label={[ticker, subtitle, note, value, detail.text, describeScore(score)]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress ?? (() => navigation.navigate('Company', { ticker }))}
       style={styles.row}
     >
@@ -66,9 +71,14 @@ export function CompanyRow({
       )}
       <CompanyLogo ticker={ticker} logoUrl={logoUrl} />
       <Column fill>
-        <Text variant="figureStrong" numberOfLines={1}>
-          {ticker}
-        </Text>
+        <Row gap="sm" align="baseline">
+          <Text variant="figureStrong">{ticker}</Text>
+          {note ? (
+            <Text variant="footnote" color="textTertiary" numberOfLines={1} style={styles.note}>
+              {note}
+            </Text>
+          ) : null}
+        </Row>
         <Text variant="caption" color="textTertiary" numberOfLines={1}>
           {subtitle}
         </Text>
@@ -94,5 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   rank: { minWidth: 15, marginRight: -2 },
+  note: { flexShrink: 1 },
   figures: { minWidth: 60 },
 });

@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { normalizeSearchText } from '../format/text';
+import { searchItems } from '../format/text';
 import { spacing } from '../theme';
 import { BottomSheet } from './BottomSheet';
 import { Divider } from './Card';
@@ -73,10 +73,9 @@ export function OptionSheet<Value extends string>({
     );
   }
 
-  const query = normalizeSearchText(searchText);
-  const matches = options.filter((option) =>
-    [option.label, option.value].some((text) => normalizeSearchText(text).includes(query)),
-  );
+  const matches = isOpen
+    ? searchItems(options, searchText, (option) => [option.value, option.label])
+    : options;
   return (
     <BottomSheet title={title} isOpen={isOpen} onClose={closeSheet} isFullHeight>
       <View style={styles.padded}>

@@ -72,12 +72,19 @@ export function Screen({ header, footer, footerVariant = 'plain', testID, childr
 interface ScrollContentProps {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
+  /** Closes the keyboard when the user scrolls. */
+  dismissesKeyboard?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A scroll view with the screen's padding and a 16-point gap between its children. */
-export function ScrollContent({ onRefresh, contentStyle, children }: ScrollContentProps) {
+export function ScrollContent({
+  onRefresh,
+  dismissesKeyboard,
+  contentStyle,
+  children,
+}: ScrollContentProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(onRefresh);
@@ -87,6 +94,7 @@ export function ScrollContent({ onRefresh, contentStyle, children }: ScrollConte
     <ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={dismissesKeyboard ? 'on-drag' : 'none'}
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       contentContainerStyle={[
         styles.content,
@@ -104,7 +112,7 @@ export function ScrollScreen({
   contentStyle,
   children,
   ...screenProps
-}: ScreenProps & ScrollContentProps) {
+}: ScreenProps & Omit<ScrollContentProps, 'dismissesKeyboard'>) {
   const styles = useStyles();
   return (
     <Screen {...screenProps}>

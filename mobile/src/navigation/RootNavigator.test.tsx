@@ -1,0 +1,125 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+
+import {
+  buildAccount,
+  buildCompanyDetail,
+  buildFavorite,
+  buildFavoriteList,
+} from '../testing/builders';
+import { emitChange, renderWithProviders } from '../testing/render';
+import { failWith } from '../testing/server';
+import { storedItems } from '../testing/storage';
+import { RootNavigator } from './RootNavigator';
+
+const NEW_ACCOUNT = { displayName: null, country: null, currency: null, experience: null };
+const SIGN_IN_RESPONSES = {
+  'POST /auth/code': null,
+  'POST /auth/verify': { token: 'second-token' },
+};
+
+function renderApp(options) {
+  return renderWithProviders(<RootNavigator />, options);
+}
+
+async function signIn(user) {
+  await user.press(await screen.findByRole('button', { name: 'Sign up or sign in' }));
+  await user.paste(screen.getByLabelText('Email'), 'grace@example.test');
+  await user.press(screen.getByRole('button', { name: 'Send code' }));
+  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), '123456');
+}
+
+describe('onboarding', () => {
+  it("saves the profile with the phone's country and its currency, then opens Home", async () => {
+    getLocales.mockReturnValueOnce([{ regionCode: 'DE' }]);
+    const { user, server } = await renderApp({
+      account: NEW_ACCOUNT,
+      responses: { 'PUT /me': buildAccount() },
+    });
+
+    await user.paste(await screen.findByLabelText('Display name'), ' Ada ');
+    await user.press(screen.getByRole('button', { name: 'Get started' }));
+
+    expect(await screen.findByText('Add companies to follow')).toBeVisible();
+    expect(server.getRequests('PUT /me')[0].body).toEqual({
+      displayName: 'Ada',
+      country: 'DE',
+      currency: 'EUR',
+      experience: 'beginner',
+    });
+  });
+
+  it('refuses a one-character name without a request', async () => {
+    const { user, server } = await renderApp({ account: NEW_ACCOUNT });
+
+    await user.paste(await screen.findByLabelText('Display name'), '😀');
+    await user.press(screen.getByRole('button', { name: 'Get started' }));
+
+    expect(screen.getByText('Enter a name of 2 to 30 characters.')).toBeVisible();
+    expect(server.getRequests('PUT /me')).toEqual([]);
+  });
+});
+
+describe('a 401 response', () => {
+  async function renderHomeThenFailWith(code) {
+    const result = await renderApp({
+      responses: { 'GET /favorites': buildFavoriteList([buildFavorite()]), ...SIGN_IN_RESPONSES },
+    });
+    await waitFor(() => expect(storedItems.get('query-cache')).toContain('AAPL'));
+    result.server.setResponses({ 'GET /favorites': failWith(401, code) });
+    await emitChange('favorites');
+    return result;
+  }
+
+  it('returns to Welcome and erases the stored session and cache for session_expired', async () => {
+    await renderHomeThenFailWith('session_expired');
+
+    expect(await screen.findByText('Your session has ended. Please sign in again.')).toBeVisible();
+    await waitFor(() => expect([...storedItems.keys()]).toEqual([]));
+  });
+
+  it("shows the next user none of the previous user's cache", async () => {
+    const { user, server } = await renderHomeThenFailWith('session_expired');
+    server.setResponses({ 'GET /favorites': failWith(500) });
+
+    await signIn(user);
+
+    await screen.findByText('Your favourites');
+    expect(screen.queryByText('AAPL')).toBeNull();
+  });
+
+  it('keeps the session for broker_connection_expired', async () => {
+    const { server } = await renderHomeThenFailWith('broker_connection_expired');
+
+    await waitFor(() => expect(server.getRequests('GET /favorites')).toHaveLength(2));
+    expect(storedItems.get('session-token')).toBe('test-token');
+    expect(screen.getByText('AAPL')).toBeVisible();
+  });
+});
+
+describe('deep links', () => {
+  it('opens the link of a cold start after sign-in', async () => {
+    getLinkingURL.mockReturnValueOnce('fourscore://company/aapl');
+    const { user } = await renderApp({
+      account: null,
+      responses: { ...SIGN_IN_RESPONSES, 'GET /companies/AAPL': buildCompanyDetail() },
+    });
+
+    await signIn(user);
+
+    expect(await screen.findByText('Apple Inc.')).toBeVisible();
+  });
+
+  it.each([
+    'fourscore://Article?url=https://example.test&title=Title&source=Source',
+    'fourscore://BrokerAuthorization?authorizationUrl=https://example.test&brokerName=Broker',
+  ])('opens Home, not a web page, for %s', async (url) => {
+    getLinkingURL.mockReturnValueOnce(url);
+
+    await renderApp();
+
+    expect(await screen.findByText('Your favourites')).toBeVisible();
+    expect(screen.queryByTestId('web-view')).toBeNull();
+  });
+});
