@@ -47,7 +47,10 @@ class Article(Base):
 
 class ArticleTag(Base):
     __tablename__ = "article_tags"
-    __table_args__ = (Index(None, "company_id", "published_at", "article_id"),)
+    __table_args__ = (
+        Index(None, "company_id", "published_at", "article_id"),
+        Index(None, "published_at", "article_id"),
+    )
 
     article_id: Mapped[int] = mapped_column(
         BigInteger, ForeignKey("articles.id", ondelete="CASCADE"), primary_key=True

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fourscore.accounts.models import User, UserId
@@ -41,6 +41,7 @@ class Post(Base):
         CheckConstraint(f"char_length(text) BETWEEN 1 AND {MAX_POST_LENGTH}", name="text_length"),
         CheckConstraint("like_count >= 0", name="like_count_not_negative"),
         Index(None, "author_id", "idempotency_key", unique=True),
+        Index("ix_posts_needs_review", "sequence_number", postgresql_where="needs_review"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -52,8 +53,8 @@ class Post(Base):
     company_id: Mapped[int | None] = mapped_column(ForeignKey("companies.id"))
     like_count: Mapped[int] = mapped_column(default=0)
     status: Mapped[PostStatus] = mapped_column(default=PostStatus.VISIBLE)
-    reviewed_at: Mapped[datetime | None]
-    """When a moderator hid the post. A hidden post without it is pending review."""
+    needs_review: Mapped[bool] = mapped_column(default=False)
+    """Set by a report and cleared by a moderator, so it outlives a reporter's account."""
     created_at: Mapped[datetime]
 
     author: Mapped[User] = relationship(lazy="joined", innerjoin=True)
@@ -71,9 +72,6 @@ class Report(Base):
     """A user reports a post once. A dismissed report stays, so it cannot be repeated."""
 
     __tablename__ = "reports"
-    __table_args__ = (
-        Index("ix_reports_open", "post_id", postgresql_where=text("status = 'open'")),
-    )
 
     post_id: Mapped[PostId] = mapped_column(primary_key=True)
     reporter_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)

@@ -61,3 +61,9 @@ def upgrade() -> None:
         ["company_id", "published_at", "article_id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_article_tags_published_at_article_id"),
+        "article_tags",
+        ["published_at", "article_id"],
+        unique=False,
+    )

@@ -44,7 +44,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("needs_review", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "char_length(text) BETWEEN 1 AND 500", name=op.f("ck_posts_text_length")
@@ -62,6 +62,13 @@ def upgrade() -> None:
         "posts",
         ["author_id", "idempotency_key"],
         unique=True,
+    )
+    op.create_index(
+        "ix_posts_needs_review",
+        "posts",
+        ["sequence_number"],
+        unique=False,
+        postgresql_where="needs_review",
     )
     op.create_table(
         "likes",
@@ -116,12 +123,5 @@ def upgrade() -> None:
             ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("post_id", "reporter_id", name=op.f("pk_reports")),
-    )
-    op.create_index(
-        "ix_reports_open",
-        "reports",
-        ["post_id"],
-        unique=False,
-        postgresql_where=sa.text("status = 'open'"),
     )
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)

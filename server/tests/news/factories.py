@@ -25,3 +25,4 @@ class ArticleFactory(ModelFactory):
             ArticleTag(article_id=self.id, company_id=company.id, published_at=self.published_at)
             for company in companies or []
         )
+        db.session.commit()
