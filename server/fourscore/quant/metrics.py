@@ -136,7 +136,7 @@ def _compute_price_statistics(panel: Panel, index: int) -> pl.DataFrame:
         *(pl.Series(name, values, nan_to_null=True) for name, values in statistics.items()),
         date=pl.lit(panel.sessions[index]),
         is_member=panel.is_member[index],
-        has_recent_price=panel.has_price[get_window(MAX_PRICE_AGE_SESSIONS)].any(axis=0),
+        has_recent_price=panel.has_price[get_window(MAX_PRICE_AGE_SESSIONS)].sum(axis=0) > 0,
     )
 
 

@@ -57,12 +57,14 @@ class Panel:
 def build_panel(market: MarketData) -> Panel:
     companies = market.companies.sort("company_id")
     sessions = market.prices["date"].unique().sort()
-    adjustments = compute_adjustments(market.prices, market.actions)
-    prices = add_adjustment_factor(add_total_return(market.prices, market.actions), adjustments)
+    # Each function below sorts its input, which costs a third as much once it is in order.
+    closes = market.prices.sort("company_id", "date")
+    adjustments = compute_adjustments(closes, market.actions)
+    dividends = add_adjustment_factor(align_actions(closes, market.actions), adjustments)
+    prices = add_adjustment_factor(add_total_return(closes, market.actions), adjustments)
     prices = prices.with_columns(
         level=(1 + pl.col("total_return").fill_null(0.0)).cum_prod().over("company_id")
     )
-    dividends = add_adjustment_factor(align_actions(market.prices, market.actions), adjustments)
 
     def pivot(rows: pl.DataFrame, value: pl.Expr) -> FloatArray:
         return pivot_rows(rows, value, sessions, companies["company_id"])

@@ -23,10 +23,12 @@ class TrackRecordUnavailableError(NotFoundError):
 
 
 def update_track_record() -> None:
+    """Replace the stored report, unless it already covers the feed's last session."""
     feed_state = db.session.scalar(select(FeedState))
-    if feed_state is None or (panel := load_member_panel(feed_state.as_of)) is None:
+    if feed_state is None or db.session.get(TrackRecord, feed_state.as_of) is not None:
         return
-    backtest = run_backtest(panel, learn_weights(panel))
+    panel = load_member_panel(feed_state.as_of)
+    backtest = run_backtest(panel, learn_weights(panel)) if panel else None
     if backtest is None:
         return
     report = _build_report(backtest, feed_state)
