@@ -23,19 +23,36 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 
   // Companies and favorites
   company_not_found: "We couldn't find that company.",
+  company_not_tradable: "This company can't be traded right now.",
+  score_not_found: 'This company has no score yet.',
+  track_record_unavailable: "There isn't enough history for a track record yet.",
   favorite_limit_reached: 'You can follow up to 500 companies. Remove one to add another.',
 
   // Subscriptions and alerts
   subscription_required: 'This is part of Fourscore Plus.',
+  alert_limit_reached: 'Free accounts get alerts for five companies.',
+  purchase_invalid: "We couldn't verify that purchase with the store.",
+  purchase_inactive: 'That subscription has ended or was refunded.',
+  purchase_pending: "Your purchase is waiting for the store's approval.",
+  purchase_owned_by_another_account: 'That subscription belongs to another Fourscore account.',
 
   // Practice
+  idempotency_key_reused:
+    'That order was already sent with different details. Check your history before trying again.',
   insufficient_cash: 'Insufficient cash',
   insufficient_shares: "You don't hold that many shares.",
 
   // Brokers and orders
   broker_connection_expired: 'Your broker link has expired. Link it again to trade.',
+  broker_unavailable: "Your broker isn't answering. Please try again.",
+  broker_not_available_in_country: "This broker isn't available in your country.",
+  broker_authorization_failed: "The broker didn't confirm the link. Please try again.",
+  order_not_open: 'This order has already finished.',
 
   // Timeline
+  post_not_found: 'This post is no longer available.',
+  post_hidden: 'This post is hidden.',
+  already_reviewed: 'A moderator has already reviewed this post.',
 };
 
 export function getErrorMessage(error: unknown): string {

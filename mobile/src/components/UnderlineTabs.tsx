@@ -13,6 +13,7 @@ interface Props<Value extends string> {
 }
 
 const SCROLL_MARGIN = 96;
+const MAX_STRETCHED_TAB_COUNT = 4;
 
 /** Full-bleed tabs. They scroll sideways when they overflow, keeping the selected one visible. */
 export function UnderlineTabs<Value extends string>({ options, value, onChange }: Props<Value>) {
@@ -43,7 +44,11 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
               onLayout={(event) => tabOffsets.current.set(option.value, event.nativeEvent.layout.x)}
-              style={[styles.tab, isSelected && styles.selected]}
+              style={[
+                styles.tab,
+                options.length <= MAX_STRETCHED_TAB_COUNT && styles.stretched,
+                isSelected && styles.selected,
+              ]}
             >
               <Text variant="label" color={isSelected ? 'textPrimary' : 'textTertiary'}>
                 {option.label}
@@ -66,5 +71,6 @@ const useStyles = createStyles((colors) => ({
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
+  stretched: { flexGrow: 1, alignItems: 'center' },
   selected: { borderColor: colors.primary },
 }));

@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
-import { focusManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 import { storedItems } from './storage';
 
@@ -19,6 +19,8 @@ jest.mock(
 jest.mock('expo-sqlite/kv-store', () => require('./storage').storage);
 jest.mock('socket.io-client', () => require('./socket'));
 jest.mock('expo-haptics');
+// gluestack imports React Native's deprecated SafeAreaView, which would warn in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => undefined }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [
@@ -47,6 +49,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// A response can arrive between two assertions, outside any other `act` scope.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // The cache's garbage collection timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({

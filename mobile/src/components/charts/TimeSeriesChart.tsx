@@ -11,7 +11,12 @@ import { Row } from '../Stack';
 import { Dot } from '../StatTile';
 import { Text } from '../Text';
 import { describeSeries } from './series';
-import { type ChartSeries, layOutTimeSeries, type ValueAxis } from './timeSeriesLayout';
+import {
+  type ChartSeries,
+  getReadings,
+  layOutTimeSeries,
+  type ValueAxis,
+} from './timeSeriesLayout';
 
 export type { ChartSeries };
 
@@ -66,11 +71,7 @@ export function TimeSeriesChart({
     .onFinalize(() => setSelectedDate(null));
 
   const selectedX = selectedDate === null ? 0 : layout.getX(selectedDate);
-  const readings = series.flatMap(({ label, color, points }) => {
-    const point =
-      selectedDate === null ? undefined : points.findLast(({ date }) => date <= selectedDate);
-    return point ? [{ label, color, value: point.value }] : [];
-  });
+  const readings = selectedDate === null ? [] : getReadings(series, selectedDate);
   const axisFont = { fontSize: 11, fill: colors.textTertiary };
 
   return (

@@ -77,3 +77,12 @@ export function layOutTimeSeries(
       ),
   };
 }
+
+/** The value on `date` of each series that spans it. A stepped series holds its last value. */
+export function getReadings(series: readonly ChartSeries[], date: string) {
+  return series.flatMap(({ label, color, points, isStepped }) => {
+    const point = points.findLast((candidate) => candidate.date <= date);
+    const hasEnded = point === points.at(-1) && point?.date !== date && !isStepped;
+    return point && !hasEnded ? [{ label, color, value: point.value }] : [];
+  });
+}
