@@ -1,0 +1,1 @@
+"""Detects alerts, keeps the inbox of each user, and sends pushes."""
