@@ -36,7 +36,9 @@ def seed_practice(context: DevContext) -> None:
     for ticker, session_count, amount in PAST_BUYS:
         session = add_sessions(as_of, -session_count)
         bar = db.session.scalar(
-            select(Price).join(Company).where(Company.ticker == ticker, Price.date == session)
+            select(Price)
+            .join(Company, Company.id == Price.company_id)
+            .where(Company.ticker == ticker, Price.date == session)
         )
         if bar is None:
             continue

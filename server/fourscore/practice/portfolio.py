@@ -1,15 +1,15 @@
 """The current value of a practice account."""
 
 from collections.abc import Sequence
-from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import func, select
 
 from fourscore.accounts.sessions import CurrentUser
+from fourscore.companies.currency import convert_total
 from fourscore.companies.lookup import get_feed_as_of, is_stale
-from fourscore.companies.market_models import BenchmarkLevel, FxRate
+from fourscore.companies.market_models import BenchmarkLevel
 from fourscore.companies.schemas import CompanySummary
 from fourscore.core.database import db
 from fourscore.practice.corporate_actions import settle_if_due
@@ -19,9 +19,7 @@ from fourscore.practice.models import (
     PracticeEntry,
     PracticePosition,
 )
-from fourscore.practice.schemas import ConvertedTotal, PracticePortfolio, PracticePositionItem
-
-MAX_FX_RATE_AGE = timedelta(days=7)
+from fourscore.practice.schemas import PracticePortfolio, PracticePositionItem
 
 
 def get_portfolio(user: CurrentUser) -> PracticePortfolio:
@@ -48,7 +46,7 @@ def get_portfolio(user: CurrentUser) -> PracticePortfolio:
         gain=total_value - STARTING_CASH,
         gain_pct=float((total_value / STARTING_CASH - 1) * 100),
         benchmark_gain_pct=_get_benchmark_gain_pct(user.id),
-        converted_total=_convert_total(total_value, user.currency, as_of),
+        converted_total=convert_total(total_value, user.currency, as_of),
         average_score=_compute_average_score(positions),
         positions=positions,
         started_at=account.started_at if account else None,
@@ -93,20 +91,3 @@ def _get_benchmark_gain_pct(user_id: UUID) -> float | None:
     return db.session.scalar(
         select((latest_level.scalar_subquery() / first_level.scalar_subquery() - 1) * 100)
     )
-
-
-def _convert_total(
-    total: Decimal, currency: str | None, as_of: date | None
-) -> ConvertedTotal | None:
-    if currency is None or currency == "USD" or as_of is None:
-        return None
-    rate = db.session.scalar(
-        select(FxRate)
-        .where(FxRate.currency == currency, FxRate.date >= as_of - MAX_FX_RATE_AGE)
-        .order_by(FxRate.date.desc())
-        .limit(1)
-    )
-    if rate is None:
-        return None
-    amount = round(total * rate.units_per_usd, 2)
-    return ConvertedTotal(currency=currency, amount=amount, rate_date=rate.date)

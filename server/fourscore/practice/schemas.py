@@ -2,6 +2,7 @@ from datetime import date, datetime
 
 from pydantic import Field
 
+from fourscore.companies.currency import ConvertedTotal
 from fourscore.companies.schemas import CompanySummary
 from fourscore.companies.trading import TradeSide
 from fourscore.core.paging import Page
@@ -38,12 +39,6 @@ class PracticePositionItem(ResponseSchema):
     market_value: Money
     gain: Money
     gain_pct: float | None
-
-
-class ConvertedTotal(ResponseSchema):
-    currency: str
-    amount: Money
-    rate_date: date
 
 
 class PracticePortfolio(ResponseSchema):
