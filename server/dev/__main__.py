@@ -64,7 +64,7 @@ def run_processes(config: DevConfig) -> int:
         "worker": f"{celery} worker --pool threads --concurrency 4 -n {config.database_name}@%h",
         "scheduler": f"{celery} beat --schedule '{config.data_directory / 'schedule'}'",
     }
-    environment = {**os.environ, "DEV_CLOCK_OFFSET_SECONDS": str(config.dev_clock_offset_seconds)}
+    environment = os.environ | config.build_environment()
     manager = Manager()
     for name, command in commands.items():
         manager.add_process(name, command, env=environment, cwd=SERVER_DIRECTORY)

@@ -52,6 +52,11 @@ class DevConfig(BaseSettings):
             return self.market_data_url
         return str((REPOSITORY_ROOT / self.market_data_url).resolve())
 
+    def build_environment(self) -> dict[str, str]:
+        """Return the variables from which a child process reads this same configuration."""
+        values = self.model_dump(mode="json", exclude_none=True)
+        return {name.upper(): str(value) for name, value in values.items()}
+
     @property
     def clock_offset(self) -> timedelta:
         return timedelta(seconds=self.dev_clock_offset_seconds)

@@ -8,9 +8,11 @@ import redis
 from hypothesis import HealthCheck, settings
 from sqlalchemy import text
 
+from dev.control.panel import DevContext
 from dev.fakes import run_fakes
 from dev.fakes.clock import FixedClock
 from dev.market_data import load_market_data
+from dev.seed import seed_database
 from fourscore.core.database import db
 from tests.factories import UserFactory
 from tests.support import TEST_NOW, create_client, create_test_app, create_test_config
@@ -122,12 +124,27 @@ def real_data_directory():
 @pytest.fixture(scope="session")
 def real_data_app(real_data_directory, tmp_path_factory):
     market_data_url = str(real_data_directory / "market-data")
-    yield from _load_market_app(tmp_path_factory, market_data_url=market_data_url)
+    with create_test_config(tmp_path_factory.mktemp("real"), market_data_url) as config:
+        app = create_test_app(config, FixedClock(TEST_NOW))
+        with app.app_context():
+            load_market_data(config)
+        yield app
 
 
 @pytest.fixture(scope="session")
 def simulated_app(tmp_path_factory):
-    yield from _load_market_app(tmp_path_factory, simulated_company_count=60)
+    """The app as `npm run dev` prepares it: a simulated feed, the fakes and the sample users."""
+    clock = FixedClock(TEST_NOW)
+    data_root = tmp_path_factory.mktemp("simulated")
+    with (
+        create_test_config(data_root, simulated_company_count=60) as config,
+        run_fakes(config, clock) as fakes,
+    ):
+        app = create_test_app(config, clock)
+        with app.app_context():
+            load_market_data(config)
+            seed_database(DevContext(config, fakes))
+        yield app
 
 
 @pytest.fixture
@@ -142,11 +159,3 @@ def simulated_client(simulated_app):
     """The same on a simulated feed."""
     with simulated_app.app_context():
         yield create_client(simulated_app, UserFactory(is_subscriber=True))
-
-
-def _load_market_app(tmp_path_factory, **overrides):
-    with create_test_config(tmp_path_factory.mktemp("market"), **overrides) as config:
-        app = create_test_app(config, FixedClock(TEST_NOW))
-        with app.app_context():
-            load_market_data(config)
-        yield app

@@ -21,9 +21,7 @@ def run_process(config, module_arguments, output=None, **environment):
         cwd=SERVER_DIRECTORY,
         env={
             **os.environ,
-            "DATABASE_URL": config.database_url,
-            "DEV_API_PORT": str(config.dev_api_port),
-            "DEV_DATA_ROOT": str(config.dev_data_root),
+            **config.build_environment(),
             "DEV_CLOCK_OFFSET_SECONDS": str((TEST_NOW - datetime.now(UTC)).total_seconds()),
             **environment,
         },

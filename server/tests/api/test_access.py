@@ -1,0 +1,62 @@
+import re
+
+from dev.logins import SUBSCRIBER_EMAIL
+from dev.seed.accounts import get_user
+from fourscore.companies.lookup import get_company
+from tests.api.routes import list_routes
+from tests.factories import FavoriteFactory, UserFactory
+from tests.support import create_client
+
+PUBLIC_ROUTES = {
+    "POST /auth/code",
+    "POST /auth/verify",
+    "GET /health/live",
+    "GET /health/ready",
+    "GET /legal",
+    "GET /logos/<file_name>",
+    # These two are authenticated by their sender's signature.
+    "POST /app-store/notifications",
+    "POST /brokers/<broker_id>/events",
+}
+PAID_FIELD_PATTERN = re.compile(
+    r'"(quality|growth|momentum|weights?|percentile|expectedChangePct|impliedPrice)": ?[-\d{]'
+)
+
+
+def list_paths_with_paid_fields(app, client):
+    return {
+        path
+        for method, _, path in list_routes(app)
+        # /stats/targets names its public baseline "momentum".
+        if method == "GET" and path != "/stats/targets"
+        if PAID_FIELD_PATTERN.search(client.get(path).text)
+    }
+
+
+def test_every_route_needs_a_session_except_the_public_ones(app, anonymous_client):
+    routes_without_session = {
+        f"{method} {rule}"
+        for method, rule, path in list_routes(app)
+        if b"session_expired" not in anonymous_client.open(path, method=method).data
+    }
+
+    assert routes_without_session == PUBLIC_ROUTES
+
+
+def test_subscriber_receives_the_paid_fields(simulated_app):
+    with simulated_app.app_context():
+        client = create_client(simulated_app, get_user(SUBSCRIBER_EMAIL))
+
+        paths = list_paths_with_paid_fields(simulated_app, client)
+
+    assert paths == {"/scores/AAPL", "/scores/AAPL/factors", "/targets/AAPL"}
+
+
+def test_free_user_receives_no_paid_field_from_any_route(simulated_app):
+    with simulated_app.app_context():
+        user = UserFactory()
+        FavoriteFactory(user_id=user.id, company=get_company("AAPL"), alert_target=True)
+
+        paths = list_paths_with_paid_fields(simulated_app, create_client(simulated_app, user))
+
+    assert paths == set()

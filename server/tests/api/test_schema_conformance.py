@@ -1,0 +1,56 @@
+"""Schemathesis calls every operation in process, with valid and invalid generated input."""
+
+import pytest
+import schemathesis
+from hypothesis import HealthCheck, Phase, settings
+from schemathesis.checks import not_a_server_error
+from schemathesis.specs.openapi.checks import (
+    content_type_conformance,
+    response_schema_conformance,
+    status_code_conformance,
+)
+
+from dev.openapi import OPENAPI_PATH
+from fourscore.accounts.models import Role
+from tests.factories import UserFactory
+from tests.support import create_token
+
+CHECKS = [
+    not_a_server_error,
+    status_code_conformance,
+    content_type_conformance,
+    response_schema_conformance,
+]
+TICKERS = ["AAPL", "BRK.B", "NWND", "TWTR", "RIVN", "JPM"]
+
+schema = schemathesis.openapi.from_path(OPENAPI_PATH)
+
+
+@pytest.fixture
+def headers(simulated_app):
+    with simulated_app.app_context():
+        user = UserFactory(role=Role.MODERATOR, is_subscriber=True)
+        return {"Authorization": f"Bearer {create_token(user)}"}
+
+
+def check_case(case, app, headers):
+    case.validate_response(case.call(app=app, headers=headers), checks=CHECKS)
+
+
+@schema.parametrize()
+@settings(
+    max_examples=15,
+    phases=[Phase.explicit, Phase.generate],
+    suppress_health_check=list(HealthCheck),
+)
+def test_response_matches_the_schema(case, simulated_app, headers):
+    check_case(case, simulated_app, headers)
+
+
+@pytest.mark.parametrize(
+    "path", [path for path in schema if "{ticker}" in path and "get" in list(schema[path])]
+)
+def test_response_for_an_existing_company_matches_the_schema(path, simulated_app, headers):
+    for ticker in TICKERS:
+        case = schema[path]["GET"].Case(path_parameters={"ticker": ticker})
+        check_case(case, simulated_app, headers)
