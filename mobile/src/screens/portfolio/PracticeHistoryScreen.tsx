@@ -1,6 +1,32 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import History from 'lucide-react-native/icons/history';
 
-export function PracticeHistoryScreen() {
-  return <Screen header={<Header title="PracticeHistory" />}>{null}</Screen>;
+import { usePracticeHistoryQuery } from '../../api/practice';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { HistoryRow } from './HistoryRow';
+
+export function PracticeHistoryScreen({ navigation }: ScreenProps<'PracticeHistory'>) {
+  return (
+    <Screen header={<Header title="Practice history" />}>
+      <PagedList
+        query={usePracticeHistoryQuery()}
+        getKey={(entry) => entry.id}
+        renderItem={(entry) => <HistoryRow entry={entry} />}
+        empty={
+          <EmptyState
+            icon={History}
+            title="No trades yet"
+            message="Your trades, dividends and splits will be listed here."
+            action={{
+              label: 'Find a company',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

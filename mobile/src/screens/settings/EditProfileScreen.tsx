@@ -1,6 +1,51 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
-export function EditProfileScreen() {
-  return <Screen header={<Header title="EditProfile" />}>{null}</Screen>;
+import { useAccountQuery } from '../../api/account';
+import { OFFLINE_MESSAGE } from '../../api/errorMessages';
+import { useIsOnline } from '../../api/network';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Header } from '../../components/Header';
+import { ScrollScreen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { ProfileFields } from '../auth/ProfileFields';
+import { useProfileForm } from '../auth/useProfileForm';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
+  const isOnline = useIsOnline();
+  const form = useProfileForm({ account: useAccountQuery().data });
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(form.isDirty && !form.isSaved, ({ data }) => setBlockedAction(data.action));
+
+  // An effect, so that the removal guard is lifted before the screen closes.
+  useEffect(() => {
+    if (form.isSaved) navigation.goBack();
+  }, [form.isSaved, navigation]);
+
+  return (
+    <ScrollScreen
+      header={<Header title="Profile" />}
+      footer={
+        <Button
+          label={isOnline ? 'Save' : OFFLINE_MESSAGE}
+          isLoading={form.isSaving}
+          isDisabled={!isOnline || !form.isDirty}
+          onPress={form.submit}
+        />
+      }
+    >
+      <ProfileFields form={form} />
+      <ConfirmSheet
+        title="Discard your changes?"
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        isOpen={blockedAction !== null}
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    </ScrollScreen>
+  );
 }

@@ -1,0 +1,50 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+
+import { getErrorMessage, OFFLINE_MESSAGE } from '../../api/errorMessages';
+import { useIsOnline } from '../../api/network';
+import { usePracticeResetMutation } from '../../api/practice';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { formatMoney } from '../../format/number';
+import { playHaptic } from '../../services/haptics';
+
+export function ResetButton({ startingCash }: { startingCash: string }) {
+  const isOnline = useIsOnline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const reset = usePracticeResetMutation();
+
+  function confirmReset() {
+    playHaptic('success');
+    reset.mutate(undefined, { onSuccess: () => setIsConfirming(false) });
+  }
+
+  function cancelReset() {
+    setIsConfirming(false);
+    reset.reset();
+  }
+
+  return (
+    <>
+      <Button
+        label={isOnline ? 'Reset practice account' : OFFLINE_MESSAGE}
+        variant="ghost"
+        size="compact"
+        icon={RotateCcw}
+        isDisabled={!isOnline}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        title="Reset practice account?"
+        message={`Your positions and history are cleared, and your cash goes back to ${formatMoney(startingCash, { digits: 0 })}. This can't be undone.`}
+        confirmLabel="Reset"
+        isDestructive
+        isOpen={isConfirming}
+        isLoading={reset.isPending}
+        error={reset.error && getErrorMessage(reset.error)}
+        onConfirm={confirmReset}
+        onClose={cancelReset}
+      />
+    </>
+  );
+}
