@@ -1,4 +1,4 @@
-from pydantic import SecretStr
+from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -8,5 +8,5 @@ class StorageSettings(BaseSettings):
     endpoint_url: str
     region: str = "us-east-1"
     bucket: str
-    access_key_id: str
-    secret_access_key: SecretStr
+    access_key_id: str = Field(min_length=1)
+    secret_access_key: SecretStr = Field(min_length=1)
