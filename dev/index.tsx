@@ -9,6 +9,7 @@ import { createFakeBillingService } from './fakes/billing';
 import { DevHostWebView } from './fakes/DevHostWebView';
 import { createFakePushService } from './fakes/push';
 import { IframeWebView } from './fakes/IframeWebView';
+import { PushBanner } from './fakes/PushBanner';
 
 const services: Services = {
   apiUrl,
@@ -32,5 +33,6 @@ const LazyApp = lazy(async () => {
 registerRootComponent(() => (
   <Suspense>
     <LazyApp services={services} />
+    <PushBanner />
   </Suspense>
 ));

@@ -20,6 +20,7 @@ const APP_LOAD_TIMEOUT_MS = 90_000;
 export const test = baseTest.extend<TestFixtures, { clockOffsetMs: number }>({
   // A new account's creation time is the server clock's current time.
   clockOffsetMs: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, use) => {
       const { createdAt } = await (await createUser(null)).request('GET', '/me');
       await use(Date.parse(createdAt) - Date.now());

@@ -14,7 +14,7 @@ export type CompanyDetail = Schemas['CompanyDetail'];
 export type PriceRange = Schemas['PriceHistory']['range'];
 
 /** The response fields under which a company summary can be nested. */
-const CONTAINER_FIELDS = ['pages', 'items', 'positions', 'peers', 'company'];
+const CONTAINER_FIELDS = ['pages', 'items', 'positions', 'peers', 'companies', 'company'];
 
 export function useCompanyQuery(ticker: string) {
   const api = useApi();

@@ -32,9 +32,10 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   subscription_required: 'This is part of Fourscore Plus.',
   alert_limit_reached: 'Free accounts get alerts for five companies.',
   purchase_invalid: "We couldn't verify that purchase with the store.",
-  purchase_inactive: 'That subscription has ended or was refunded.',
+  purchase_inactive: 'That subscription has ended.',
   purchase_pending: "Your purchase is waiting for the store's approval.",
-  purchase_owned_by_another_account: 'That subscription belongs to another Fourscore account.',
+  purchase_owned_by_another_account:
+    'That subscription belongs to another Fourscore account. Sign in to that account to use it.',
 
   // Practice
   idempotency_key_reused:
@@ -44,15 +45,15 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 
   // Brokers and orders
   broker_connection_expired: 'Your broker link has expired. Link it again to trade.',
-  broker_unavailable: "Your broker isn't answering. Please try again.",
+  broker_unavailable: "Your broker isn't answering. Please try again shortly.",
   broker_not_available_in_country: "This broker isn't available in your country.",
-  broker_authorization_failed: "The broker didn't confirm the link. Please try again.",
-  order_not_open: 'This order has already finished.',
+  broker_authorization_failed: "The link wasn't completed. Please start again.",
+  order_not_open: 'This order has already closed.',
 
   // Timeline
   post_not_found: 'This post is no longer available.',
-  post_hidden: 'This post is hidden.',
-  already_reviewed: 'A moderator has already reviewed this post.',
+  post_hidden: "A hidden post can't be liked.",
+  already_reviewed: 'Another moderator has already reviewed this post.',
 };
 
 export function getErrorMessage(error: unknown): string {

@@ -20,6 +20,7 @@ import { OrderHistoryScreen } from '../screens/orders/OrderHistoryScreen';
 import { OrderStatusScreen } from '../screens/orders/OrderStatusScreen';
 import { OrderTicketScreen } from '../screens/orders/OrderTicketScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { PurchaseRecovery } from '../screens/paywall/PurchaseRecovery';
 import { PracticeHistoryScreen } from '../screens/portfolio/PracticeHistoryScreen';
 import { FactorsScreen } from '../screens/score/FactorsScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
@@ -77,6 +78,7 @@ export function AppNavigator({ account }: { account: Account }) {
         </Stack.Group>
       </Stack.Navigator>
       <PushListener />
+      <PurchaseRecovery />
     </>
   );
 }

@@ -19,6 +19,7 @@ export function buildServices({ push, billing, ...overrides }: ServiceOverrides 
       getPermissionStatus: jest.fn(async () => 'undetermined'),
       register: jest.fn(async () => null),
       onOpen: jest.fn(() => () => undefined),
+      openSystemSettings: jest.fn(async () => undefined),
       ...push,
     } as PushService,
     billing: {

@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type GraphPoint, LineGraph } from 'react-native-graph';
@@ -7,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { formatPrice } from '../../format/number';
 import { playHaptic } from '../../services/haptics';
 import { applyOpacity, type ColorName, spacing, useTheme } from '../../theme';
+import { PRESS_DELAY_MS } from './pressGesture';
 import { type ChartPoint, describeSeries } from './series';
 
 interface Props {
@@ -22,8 +22,6 @@ interface Props {
   formatValue?: (value: number) => string;
 }
 
-const PRESS_DELAY_MS = 150;
-
 const handleGestureStart = () => playHaptic('selection');
 
 /** A line with a gradient and no axes, for the full width of the screen. */
@@ -37,8 +35,9 @@ export const PriceChart = memo(function PriceChart({
 }: Props) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  // LineGraph omits points that are not evenly spaced, so x is the index and not the date.
   const graphPoints = useMemo(
-    () => points.map(({ date, value }) => ({ date: parseISO(date), value })),
+    () => points.map(({ value }, index) => ({ date: new Date(index), value })),
     [points],
   );
   const isRising = (points.at(-1)?.value ?? 0) >= (points[0]?.value ?? 0);
@@ -50,8 +49,8 @@ export const PriceChart = memo(function PriceChart({
 
   const handleGestureEnd = useCallback(() => onSelect(null), [onSelect]);
   const handlePointSelected = useCallback(
-    (graphPoint: GraphPoint) => onSelect(points[graphPoints.indexOf(graphPoint)] ?? null),
-    [onSelect, points, graphPoints],
+    (graphPoint: GraphPoint) => onSelect(points[graphPoint.date.getTime()] ?? null),
+    [onSelect, points],
   );
 
   return (

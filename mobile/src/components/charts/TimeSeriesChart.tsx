@@ -1,15 +1,15 @@
 import { Fragment, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
 
 import { formatDate } from '../../format/date';
 import { useElementWidth } from '../../hooks/useElementWidth';
-import { playHaptic } from '../../services/haptics';
 import { createStyles, fonts, radius, spacing, useTheme } from '../../theme';
 import { Row } from '../Stack';
 import { Dot } from '../StatTile';
 import { Text } from '../Text';
+import { createPressGesture } from './pressGesture';
 import { describeSeries } from './series';
 import {
   type ChartSeries,
@@ -35,7 +35,6 @@ interface Props extends ValueAxis {
 const VALUE_AXIS_WIDTH = 44;
 const DATE_AXIS_HEIGHT = 20;
 const DATE_LABEL_HALF_WIDTH = 20;
-const PRESS_DELAY_MS = 150;
 
 /** Lines over time with both axes. A press shows the date and each series' value. */
 export function TimeSeriesChart({
@@ -60,15 +59,9 @@ export function TimeSeriesChart({
     [series, plotWidth, plotHeight, domain, ticks, isLogarithmic],
   );
 
-  const pressGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activateAfterLongPress(PRESS_DELAY_MS)
-    .onStart(({ x }) => {
-      playHaptic('selection');
-      setSelectedDate(layout.findNearestDate(x));
-    })
-    .onUpdate(({ x }) => setSelectedDate(layout.findNearestDate(x)))
-    .onFinalize(() => setSelectedDate(null));
+  const pressGesture = createPressGesture((x) =>
+    setSelectedDate(x === null ? null : layout.findNearestDate(x)),
+  );
 
   const selectedX = selectedDate === null ? 0 : layout.getX(selectedDate);
   const readings = selectedDate === null ? [] : getReadings(series, selectedDate);

@@ -53,7 +53,7 @@ describe('CodeScreen', () => {
   }
 
   it('verifies a pasted code at once and stores the session', async () => {
-    const { user, server } = await renderCodeScreen({
+    const { server } = await renderCodeScreen({
       'POST /auth/verify': { token: 'issued-token' },
     });
 
