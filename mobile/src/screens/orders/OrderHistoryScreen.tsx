@@ -1,6 +1,46 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
 
-export function OrderHistoryScreen() {
-  return <Screen header={<Header title="OrderHistory" />}>{null}</Screen>;
+import { type OrderFilter, useOrdersQuery } from '../../api/orders';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { type Option, SegmentedControl } from '../../components/SegmentedControl';
+import type { ScreenProps } from '../../navigation/routes';
+import { OrderRow } from './OrderRow';
+
+const FILTER_OPTIONS: Option<OrderFilter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'open', label: 'Open' },
+  { value: 'closed', label: 'Closed' },
+];
+
+export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) {
+  const [filter, setFilter] = useState<OrderFilter>('all');
+  const query = useOrdersQuery(filter);
+  return (
+    <Screen header={<Header title="Live orders" />}>
+      <PagedList
+        query={query}
+        getKey={(order) => order.id}
+        renderItem={(order) => <OrderRow order={order} />}
+        header={<SegmentedControl options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}
+        empty={
+          <Card>
+            <EmptyState
+              icon={ReceiptText}
+              title={filter === 'all' ? 'No orders yet' : `No ${filter} orders`}
+              message="Open a company and tap Trade to place one."
+              action={{
+                label: 'Find a company',
+                onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
+              }}
+            />
+          </Card>
+        }
+      />
+    </Screen>
+  );
 }

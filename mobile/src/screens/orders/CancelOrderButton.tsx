@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import { getErrorMessage, OFFLINE_MESSAGE } from '../../api/errorMessages';
+import { useIsOnline } from '../../api/network';
+import { type Order, useCancelOrderMutation } from '../../api/orders';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Text } from '../../components/Text';
+
+export function CancelOrderButton({ order }: { order: Order }) {
+  const isOnline = useIsOnline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const mutation = useCancelOrderMutation(order.id);
+
+  function closeSheet() {
+    setIsConfirming(false);
+    mutation.reset();
+  }
+
+  return (
+    <>
+      {!isOnline && (
+        <Text variant="caption" color="textTertiary" align="center">
+          {OFFLINE_MESSAGE}
+        </Text>
+      )}
+      <Button
+        label="Cancel order"
+        variant="secondary"
+        isDisabled={!isOnline}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isDestructive
+        title="Cancel this order?"
+        message={`We'll ask ${order.connection.brokerName} to cancel it. It can still fill before they do, and shares already filled stay filled.`}
+        confirmLabel="Request cancellation"
+        cancelLabel="Keep order"
+        isOpen={isConfirming}
+        isLoading={mutation.isPending}
+        isDisabled={!isOnline}
+        error={mutation.error && getErrorMessage(mutation.error)}
+        onConfirm={() => mutation.mutate(undefined, { onSuccess: closeSheet })}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}
