@@ -15,7 +15,7 @@ from fourscore.scores.models import TrackRecord
 from fourscore.scores.schemas import BandRecord, BandStatistics, PortfolioRecord, YearReturn
 
 INITIAL_INVESTMENT = 10_000
-_SESSIONS_PER_CHART_POINT = 5
+_SESSIONS_PER_CHART_POINT = 10
 
 
 class TrackRecordUnavailableError(NotFoundError):

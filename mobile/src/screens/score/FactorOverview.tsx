@@ -32,7 +32,7 @@ export function FactorOverview({ breakdown, onSelectFactor }: Props) {
         </Card>
       </Section>
       <Section
-        title="Factors and today's weights"
+        title="Today's weights"
         action={{ label: 'How it works', onPress: () => navigation.navigate('Methodology') }}
       >
         <Card gap="lg">

@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
@@ -37,7 +38,11 @@ export function FactorsScreen({ route, navigation }: ScreenProps<'Factors'>) {
     </>
   );
   const locked = (
-    <Card>
+    <Card gap="lg">
+      <Text color="textSecondary">
+        Every measure behind the score, compared with similar companies: the main strengths and
+        weaknesses, and what moved in the last 30 days.
+      </Text>
       <FactorLock label="See what drives the score" />
     </Card>
   );

@@ -59,6 +59,9 @@ export function ScoreMoves({ breakdown: { factors, movers } }: { breakdown: Fact
           </>
         )}
       </Card>
+      <Text variant="caption" color="textTertiary">
+        The score is a rank, so it also moves when other companies or the weights change.
+      </Text>
     </Section>
   );
 }

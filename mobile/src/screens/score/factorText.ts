@@ -6,19 +6,19 @@ export const FACTORS = ['quality', 'value', 'growth', 'momentum'] as const satis
 export const FACTOR_TEXT: Record<Factor, { label: string; description: string }> = {
   quality: {
     label: 'Quality',
-    description: 'How profitable, steady and lightly indebted the business is.',
+    description: 'Strong, steady profits and little debt.',
   },
   value: {
     label: 'Value',
-    description: 'How much profit, cash and property you get for the share price.',
+    description: 'What you get for the share price.',
   },
   growth: {
     label: 'Growth',
-    description: 'How fast sales, profit and cash flow have been rising.',
+    description: 'How fast sales, profit and cash flow rose.',
   },
   momentum: {
     label: 'Momentum',
-    description: 'How strongly and steadily the share price has been climbing.',
+    description: 'How strongly the share price has climbed.',
   },
 };
 

@@ -2,6 +2,7 @@ import type { BandStatistics } from '../../api/scores';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { formatMoney, formatPercent, getChangeColor } from '../../format/number';
+import { useIsNarrowWindow } from '../score/useIsNarrowWindow';
 import { FigureTable } from './FigureTable';
 import {
   describePartialYear,
@@ -12,7 +13,7 @@ import {
 } from './trackRecordText';
 
 export function YearTable({ statistics }: { statistics: BandStatistics }) {
-  const portfolios = listHeadlinePortfolios(statistics);
+  const portfolios = listHeadlinePortfolios(statistics, { isAbbreviated: useIsNarrowWindow() });
   const rows = statistics.benchmark.years.map(({ year }) => ({
     label: `${year}`,
     caption: describePartialYear(statistics, year),

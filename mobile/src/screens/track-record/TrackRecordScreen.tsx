@@ -22,6 +22,7 @@ import { TextLink } from '../../components/TextLink';
 import { formatCompactMoney, formatMoney } from '../../format/number';
 import type { ScreenProps } from '../../navigation/routes';
 import { radius } from '../../theme';
+import { useIsNarrowWindow } from '../score/useIsNarrowWindow';
 import { BandReturns } from './BandReturns';
 import { RiskTable, YearTable } from './RecordTables';
 import {
@@ -77,17 +78,21 @@ export function TrackRecordScreen({ navigation }: ScreenProps<'TrackRecord'>) {
 }
 
 function Headline({ statistics }: { statistics: BandStatistics }) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <Column gap="md">
       <Row gap="sm">
-        {listHeadlinePortfolios(statistics).map(({ label, color, record }) => (
-          <StatTile
-            key={label}
-            label={label}
-            dotColor={color}
-            value={formatReturn(record.annualizedPct)}
-          />
-        ))}
+        {listHeadlinePortfolios(statistics, { isAbbreviated: isNarrow }).map(
+          ({ label, color, record }) => (
+            <StatTile
+              key={label}
+              label={label}
+              dotColor={color}
+              value={formatReturn(record.annualizedPct)}
+              valueVariant={isNarrow ? 'figureStrong' : undefined}
+            />
+          ),
+        )}
       </Row>
       <Text variant="bodySmall" color="textSecondary">
         {describeOutcome(statistics)} Past performance is no guarantee of future results.

@@ -57,13 +57,14 @@ export function listAllPortfolios(statistics: BandStatistics): Portfolio[] {
   ];
 }
 
-/** Returns the top band, the market and the bottom band. */
-export function listHeadlinePortfolios(statistics: BandStatistics): Portfolio[] {
+/** Returns the top band, the market and the bottom band. An abbreviated label is only the range. */
+export function listHeadlinePortfolios(
+  statistics: BandStatistics,
+  { isAbbreviated = false } = {},
+): Portfolio[] {
   const bands = listBands(statistics);
-  const addPrefix = (prefix: string) => (band: Portfolio) => ({
-    ...band,
-    label: `${prefix} ${band.label}`,
-  });
+  const addPrefix = (prefix: string) => (band: Portfolio) =>
+    isAbbreviated ? band : { ...band, label: `${prefix} ${band.label}` };
   return [
     ...bands.slice(0, 1).map(addPrefix('Top')),
     getMarket(statistics),
