@@ -61,7 +61,7 @@ test('company while loading, failing and stale', async ({ page, openApp, network
   await capture('company-stale-long-name', { narrow: true });
 
   await network.fail('/companies/KO');
-  await openApp('/company/KO');
+  await openApp('/company/KO', await createUser());
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('company-error');
 });

@@ -2,7 +2,7 @@
 
 from xml.etree import ElementTree
 
-from simplepycons import all_icons
+from simplepycons.registry import ICONS
 
 # Above this luma a white glyph has too little contrast with the brand colour.
 MAXIMUM_LUMA_FOR_WHITE_GLYPH = 170
@@ -13,7 +13,7 @@ DARK_TILE_COLOR = "#2b313b"
 
 def render_logo(icon_name: str) -> bytes:
     """Return an SVG tile in the brand's colour, which is legible on light and dark surfaces."""
-    icon = all_icons[icon_name]
+    icon = ICONS[icon_name]
     red, green, blue = bytes.fromhex(icon.primary_color.removeprefix("#"))
     luma = 0.299 * red + 0.587 * green + 0.114 * blue
     tile_color = icon.primary_color if luma >= MINIMUM_TILE_LUMA else DARK_TILE_COLOR

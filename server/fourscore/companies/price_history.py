@@ -2,16 +2,14 @@
 
 from datetime import date, timedelta
 
-import polars as pl
 from sqlalchemy import select
 
-from fourscore.companies.adjustments import ACTION_SCHEMA, select_adjustment_actions
 from fourscore.companies.lookup import get_price_date, is_price_stale
-from fourscore.companies.models import Company, CorporateAction, Price
+from fourscore.companies.models import Company, Price
 from fourscore.companies.schemas import PriceHistory, PricePoint, PriceRange
+from fourscore.companies.share_basis import load_share_basis
 from fourscore.core.database import db
 from fourscore.core.market_calendar import add_sessions
-from fourscore.quant.returns import adjust_prices
 
 DURATION_BY_RANGE: dict[PriceRange, timedelta] = {
     "1M": timedelta(days=30),
@@ -28,12 +26,12 @@ def get_price_history(company: Company, price_range: PriceRange) -> PriceHistory
     if as_of and company.last_price:
         start = add_sessions(as_of - DURATION_BY_RANGE[price_range], 0)
         closes = _load_closes(company.id, start) | {as_of: float(company.last_price)}
-        closes = _adjust_closes(company.id, closes)
     days = _select_week_ends(list(closes)) if price_range == "5Y" else closes
+    basis = load_share_basis(company)
     return PriceHistory(
         ticker=company.ticker,
         range=price_range,
-        points=[PricePoint(date=day, close=round(closes[day], 4)) for day in days],
+        points=[PricePoint(date=day, close=basis.adjust_price(closes[day], day)) for day in days],
         as_of=as_of,
         is_stale=is_price_stale(company),
     )
@@ -45,21 +43,7 @@ def _load_closes(company_id: int, start: date) -> dict[date, float]:
         .where(Price.company_id == company_id, Price.date >= start)
         .order_by(Price.date)
     )
-    return dict(db.session.connection().execute(statement).tuples().all())
-
-
-def _adjust_closes(company_id: int, closes: dict[date, float]) -> dict[date, float]:
-    statement = select_adjustment_actions().where(
-        CorporateAction.company_id == company_id, CorporateAction.ex_date > min(closes)
-    )
-    actions = [tuple(row) for row in db.session.execute(statement)]
-    if not actions:
-        return closes
-    prices = pl.DataFrame(
-        {"company_id": company_id, "date": list(closes), "close": list(closes.values())}
-    )
-    adjusted = adjust_prices(prices, pl.DataFrame(actions, ACTION_SCHEMA, orient="row"))
-    return dict(adjusted.select("date", "close").rows())
+    return dict(db.session.connection().execute(statement).all())
 
 
 def _select_week_ends(days: list[date]) -> list[date]:

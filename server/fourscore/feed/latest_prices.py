@@ -1,9 +1,20 @@
 """Derives the price columns of Company from prices, quotes, corporate actions and filings."""
 
 from collections.abc import Collection
+from typing import Any
 
 import polars as pl
-from sqlalchemy import ARRAY, ColumnElement, Integer, any_, literal, select, true, union_all
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    CompoundSelect,
+    Integer,
+    any_,
+    literal,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from fourscore.companies.adjustments import ACTION_SCHEMA, IS_ADJUSTMENT, select_adjustment_actions
@@ -108,7 +119,7 @@ def _load_recent_prices(is_selected: ColumnElement[bool]) -> pl.DataFrame:
         .join(CorporateAction)
         .where(CorporateAction.ex_date == Price.date, IS_ADJUSTMENT, is_selected)
     )
-    prices = union_all(
+    prices: CompoundSelect[*tuple[Any, ...]] = union_all(
         select(last_year).select_from(Company).join(last_year, true()).where(is_selected),
         ex_date_prices,
     )
@@ -128,7 +139,7 @@ def _load_quotes(is_selected: ColumnElement[bool]) -> pl.DataFrame:
         .join(Company)
         .where(is_selected, Company.delisted_on.is_(None))
     )
-    schema = {"company_id": pl.Int32, "close": pl.Float64, "updated_at": UTC_TIME}
+    schema = pl.Schema({"company_id": pl.Int32(), "close": pl.Float64(), "updated_at": UTC_TIME})
     return pl.DataFrame([tuple(row) for row in db.session.execute(statement)], schema, orient="row")
 
 

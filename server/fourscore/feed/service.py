@@ -1,8 +1,12 @@
 """Imports a market data feed. docs/feed-format.md defines the format."""
 
 import logging
+from collections import deque
 from collections.abc import Callable, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from datetime import timedelta
+from itertools import islice
 
 import polars as pl
 from sqlalchemy import func, select, text
@@ -26,6 +30,7 @@ from fourscore.feed.tables import TABLES
 logger = logging.getLogger(__name__)
 
 IMPORT_JOB_NAME = "feed-import"
+MAX_AS_OF_LEAD = timedelta(days=1)
 
 
 def import_feed(location: str, report_progress: Callable[[str], None]) -> None:
@@ -35,7 +40,7 @@ def import_feed(location: str, report_progress: Callable[[str], None]) -> None:
         state = db.session.scalar(select(FeedState))
         if state:
             _check_data_kind(manifest, state)
-            _check_as_of(manifest, state)
+        _check_as_of(manifest, state)
         files = _list_changed_files(manifest)
         report_progress(
             f"Importing the feed of {manifest.as_of}: "
@@ -92,8 +97,7 @@ def _import_files(
     _import_companies(location, manifest, files, state)
     company_ids = load_company_ids()
     table_files = [file for file in files if file.table in MODEL_BY_TABLE]
-    for number, file in enumerate(table_files, start=1):
-        rows = _read_rows(location, manifest, file)
+    for number, (file, rows) in enumerate(_read_ahead(location, manifest, table_files), start=1):
         store_rows(file, rows, company_ids, manifest.as_of)
         report_progress(f"[{number}/{len(table_files)}] {file.path}: {rows.height:,} rows")
     logo_files = [file for file in files if file.table == LOGOS_TABLE]
@@ -119,6 +123,18 @@ def _import_companies(
         store_companies(rows)
 
 
+def _read_ahead(
+    location: str, manifest: Manifest, files: list[ManifestFile]
+) -> Iterator[tuple[ManifestFile, pl.DataFrame]]:
+    """Yield each file's rows, and download and parse the next file while the caller stores them."""
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        futures = (executor.submit(_read_rows, location, manifest, file) for file in files)
+        pending = deque(islice(futures, 1))
+        for file in files:
+            pending.extend(islice(futures, 1))
+            yield file, pending.popleft().result()
+
+
 def _read_rows(location: str, manifest: Manifest, file: ManifestFile) -> pl.DataFrame:
     content = read_feed_file(location, file)
     return parse_table(content, file.path, TABLES[file.table], manifest.as_of)
@@ -134,8 +150,11 @@ def _check_data_kind(manifest: Manifest, state: FeedState) -> None:
         )
 
 
-def _check_as_of(manifest: Manifest, state: FeedState) -> None:
-    if manifest.as_of < state.as_of:
+def _check_as_of(manifest: Manifest, state: FeedState | None) -> None:
+    # A mistyped future date would make every later, correct feed look outdated.
+    if manifest.as_of > get_now().date() + MAX_AS_OF_LEAD:
+        raise InvalidFeedError(MANIFEST_PATH, f"asOf is {manifest.as_of}, which is in the future")
+    if state and manifest.as_of < state.as_of:
         problem = f"asOf is {manifest.as_of}, which is before the imported {state.as_of}"
         raise InvalidFeedError(MANIFEST_PATH, problem)
 

@@ -144,6 +144,13 @@ def test_feed_older_than_the_imported_one_is_refused(feed):
         feed.run_import()
 
 
+def test_feed_dated_in_the_future_is_refused(feed):
+    feed.as_of = date(2062, 12, 8)
+
+    with pytest.raises(InvalidFeedError, match="in the future"):
+        feed.run_import()
+
+
 def rename_tickers(feed, new_ticker_by_old_ticker, feed_tickers, changed_on="2026-12-09"):
     feed.as_of = date(2026, 12, 9)
     feed.files.clear()

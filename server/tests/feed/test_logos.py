@@ -29,7 +29,7 @@ def test_storage_outage_postpones_only_the_logos(feed, monkeypatch):
 
     feed.write_file("logos", "logos/ACME.svg", LOGO)
     with monkeypatch.context() as patch:
-        patch.setattr(get_services().storage, "put_object", fail_upload)
+        patch.setattr(type(get_services().storage), "put_object", fail_upload)
         feed.run_import()
     assert (get_company("ACME").last_price, get_company("ACME").logo_url) == (102, None)
 

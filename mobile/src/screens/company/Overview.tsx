@@ -42,7 +42,7 @@ export const Overview = memo(function Overview({ company, detail, hasPainted }: 
 
   return (
     <Column gap="xs">
-      <Column gap="xs" style={styles.inset}>
+      <Column gap="sm" style={styles.inset}>
         <Identity company={company} />
         <PriceReadout
           company={company}

@@ -14,6 +14,7 @@ import {
   formatPrice,
   getChangeColor,
 } from '../../format/number';
+import { spacing } from '../../theme';
 
 interface Props {
   company: CompanySummary;
@@ -56,7 +57,7 @@ export function PriceReadout({ company, detail, range, points, selectedPoint }: 
         )}
       </Row>
       <Row gap="sm" style={styles.captionRow}>
-        <Row fill wrap gap="xs">
+        <Row fill wrap style={styles.labels}>
           <Text testID="company-price-time" variant="figureTiny" color="textTertiary">
             {caption}
           </Text>
@@ -98,6 +99,7 @@ function describePriceTime(
 const styles = StyleSheet.create({
   // As tall as a tag, so that one arriving later does not move the chart.
   captionRow: { minHeight: 19 },
+  labels: { columnGap: spacing.sm, rowGap: spacing.xs },
   shrink: { flexShrink: 1 },
   hidden: { opacity: 0 },
 });
