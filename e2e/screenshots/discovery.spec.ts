@@ -12,7 +12,7 @@ test('home', async ({ page, openApp, capture, network }) => {
 
   await page.getByRole('button', { name: 'Sort' }).click();
   await capture('home-sort');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
 
   await network.goOffline();
   await capture('home-offline');

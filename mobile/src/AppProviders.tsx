@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { CacheProvider } from './api/CacheProvider';
 import { startNetworkMonitoring } from './api/network';
+import { startRevocationRetries } from './api/revocation';
 import { SessionProvider } from './api/SessionProvider';
 import { ToastProvider } from './components/Toast';
 import { type Services, ServicesContext } from './services/ServicesContext';
@@ -22,6 +23,7 @@ interface Props {
 
 export function AppProviders({ services, storedState, children }: Props) {
   useEffect(() => startNetworkMonitoring(services.apiUrl), [services.apiUrl]);
+  useEffect(() => startRevocationRetries(services.apiUrl), [services.apiUrl]);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -2,6 +2,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import type { ResponseOf, Schemas } from './client';
+import { isTransientError } from './errors';
+import { queueRevocation } from './revocation';
 import { useApi, useSession } from './SessionProvider';
 
 export type Account = ResponseOf<'/me'>;
@@ -53,11 +55,12 @@ export function useSaveProfileMutation() {
   });
 }
 
-/** Revokes the session on the server, and signs out on this phone even if that fails. */
+/** Signs out on this phone even if the server is unreachable; it then revokes the session later. */
 export function useSignOutMutation() {
-  const { api, endSession } = useSession();
+  const { api, token, endSession } = useSession();
   return useMutation({
     mutationFn: () => api.post('/auth/logout'),
+    onError: (error) => token && isTransientError(error) && queueRevocation(token),
     onSettled: endSession,
     meta: { handlesError: true },
   });

@@ -59,7 +59,7 @@ interface RequestOptions {
 interface ClientOptions {
   apiUrl: string;
   token: string | null;
-  onSessionExpired: () => void;
+  onSessionExpired?: () => void;
 }
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -96,7 +96,7 @@ export function createApiClient({ apiUrl, token, onSessionExpired }: ClientOptio
       } catch (requestError) {
         const error = convertRequestError(requestError);
         // The code decides, not the status: broker_connection_expired is a 401 that keeps the session.
-        if (hasErrorCode(error, 'session_expired')) onSessionExpired();
+        if (hasErrorCode(error, 'session_expired')) onSessionExpired?.();
         throw error;
       }
     };

@@ -19,27 +19,35 @@ interface FallbackProps<Data> {
   locked?: ReactNode;
 }
 
-/** What to show for a query that has no data: skeleton, offline, locked, not found or error. */
-export function QueryFallback<Data>({
-  query,
-  skeleton = <SkeletonCard />,
+/** The caller's element for a 403 or 404 that it expects, or undefined. */
+function getRefusalElement<Data>({
+  query: { error },
   notFound,
   locked,
-}: FallbackProps<Data>) {
-  const { error, fetchStatus } = query;
-  if (locked !== undefined && hasErrorCode(error, 'subscription_required')) return locked;
-  if (notFound !== undefined && error instanceof ApiError && error.status === 404) return notFound;
-  if (fetchStatus === 'paused') return <OfflineState />;
-  if (error && fetchStatus === 'idle')
-    return <ErrorState error={error} onRetry={() => query.refetch()} />;
+}: FallbackProps<Data>): ReactNode {
+  if (hasErrorCode(error, 'subscription_required')) return locked;
+  return error instanceof ApiError && error.status === 404 ? notFound : undefined;
+}
+
+/** What to show for a query that has no data: skeleton, offline, locked, not found or error. */
+export function QueryFallback<Data>(props: FallbackProps<Data>) {
+  const { query, skeleton = <SkeletonCard /> } = props;
+  const refusal = getRefusalElement(props);
+  if (refusal !== undefined) return refusal;
+  if (query.fetchStatus === 'paused') return <OfflineState />;
+  if (query.error && query.fetchStatus === 'idle') {
+    return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+  }
   return skeleton;
 }
 
-/** Renders `children` with the query's data, cached or fresh, and QueryFallback without it. */
+/** Renders `children` with the query's data, cached or fresh, unless the server now refuses it. */
 export function QueryBoundary<Data>({
   children,
   ...props
 }: FallbackProps<Data> & { children: (data: Data) => ReactNode }) {
   const { data } = props.query;
-  return data === undefined ? <QueryFallback {...props} /> : children(data);
+  if (data === undefined || getRefusalElement(props) !== undefined)
+    return <QueryFallback {...props} />;
+  return children(data);
 }

@@ -8,8 +8,8 @@ import {
   buildFavorite,
   buildFavoriteList,
 } from '../testing/builders';
-import { emitChange, renderWithProviders } from '../testing/render';
-import { failWith } from '../testing/server';
+import { emitChange, renderWithProviders, setOnline } from '../testing/render';
+import { failWith, NETWORK_FAILURE } from '../testing/server';
 import { storedItems } from '../testing/storage';
 import { RootNavigator } from './RootNavigator';
 
@@ -59,6 +59,25 @@ describe('onboarding', () => {
     expect(screen.getByText('Enter a name of 2 to 30 characters.')).toBeVisible();
     expect(server.getRequests('PUT /me')).toEqual([]);
   });
+});
+
+it('revokes a session that was signed out offline once the network returns', async () => {
+  const { user, server } = await renderApp({
+    account: NEW_ACCOUNT,
+    responses: { 'POST /auth/logout': NETWORK_FAILURE },
+  });
+  const signOutButton = await screen.findByRole('button', { name: 'Sign out' });
+  await setOnline(false);
+  await user.press(signOutButton);
+  await screen.findByText('Sign up or sign in');
+  server.setResponses({ 'POST /auth/logout': null });
+
+  await setOnline(true);
+
+  await waitFor(() => expect([...storedItems.keys()]).toEqual([]));
+  expect(server.getRequests('POST /auth/logout')[1].headers.Authorization).toBe(
+    'Bearer test-token',
+  );
 });
 
 describe('a 401 response', () => {
