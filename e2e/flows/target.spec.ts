@@ -27,5 +27,5 @@ test('a free user reads the accuracy of the smart target', async ({ page, openAp
   await page.getByRole('tab', { name: 'Smart target' }).click();
 
   await expect(page.getByText(/^The average miss was \d+\.\d%$/)).toBeVisible();
-  await expect(page.getByText('Simulated data')).toBeVisible();
+  await expect(page.getByText(/made-up prices/)).toBeVisible();
 });

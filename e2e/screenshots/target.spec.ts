@@ -76,7 +76,7 @@ test('methodology', async ({ page, openApp, capture }) => {
     ['score', 'Score', 'Four factors'],
     ['record', 'Track record', 'How we test'],
     ['target', 'Smart target', 'The range held'],
-    ['data', 'Data', 'Prices are in US dollars'],
+    ['data', 'Data', 'made-up prices'],
   ]) {
     await page.getByRole('tab', { name: tab, exact: true }).click();
     await expect(page.getByText(expectedText!)).toBeVisible();

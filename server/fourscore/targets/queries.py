@@ -41,8 +41,10 @@ def get_target(ticker: str) -> AvailableTarget | UnavailableTarget:
             ticker=company.ticker, unavailable_reason=_get_unavailable_reason(company)
         )
     sessions = list_sessions(add_sessions(target.date, 1 - len(target.recent_closes)), target.date)
+    stale_at = get_session_close(add_sessions(target.date, MAX_TARGET_AGE_SESSIONS + 1))
     return AvailableTarget(
         ticker=company.ticker,
+        unavailable_reason=None,
         expected_change_pct=target.expected_change_pct,
         horizon_days=HORIZON_SESSIONS,
         lookback_days=LOOKBACK_SESSIONS,
@@ -56,7 +58,8 @@ def get_target(ticker: str) -> AvailableTarget | UnavailableTarget:
             for session, close in zip(sessions, target.recent_closes, strict=True)
         ],
         as_of=get_session_close(target.date),
-        is_stale=count_sessions_since(target.date, get_now()) > MAX_TARGET_AGE_SESSIONS,
+        stale_at=stale_at,
+        is_stale=get_now() >= stale_at,
     )
 
 

@@ -13,7 +13,7 @@ class TargetPricePoint(ResponseSchema):
 
 class AvailableTarget(ResponseSchema):
     ticker: str
-    unavailable_reason: None = None
+    unavailable_reason: None
     expected_change_pct: float
     horizon_days: int
     lookback_days: int
@@ -24,6 +24,7 @@ class AvailableTarget(ResponseSchema):
     target_date: datetime.date
     history: list[TargetPricePoint] = Field(description="Adjusted closes that end at basePrice")
     as_of: datetime.datetime
+    stale_at: datetime.datetime = Field(description="When isStale becomes true")
     is_stale: bool
 
 

@@ -34,6 +34,7 @@ def test_subscriber_reads_the_target(subscriber_client, company):
             {"date": "2026-12-08", "close": 200.0},
         ],
         "asOf": "2026-12-08T21:00:00Z",
+        "staleAt": "2026-12-11T21:00:00Z",
         "isStale": False,
     }
 

@@ -16,7 +16,7 @@ import {
   describeRanking,
   MARGIN_IN_STANDARD_ERRORS,
 } from './accuracyText';
-import { Lead } from './parts';
+import { Lead } from './Explanation';
 
 interface Props {
   statistics: TargetStatistics;

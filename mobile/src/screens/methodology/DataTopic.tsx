@@ -40,17 +40,20 @@ export function DataTopic() {
   return (
     <>
       <Section title="Source" asOf={query.data?.asOf} isStale={query.data?.isStale}>
-        <SimulatedDataNotice />
         <QueryBoundary query={query} skeleton={<SkeletonCard height={20} />}>
-          {({ source }) => (
-            <Card gap="xs">
-              <Text variant="bodyStrong">{source ?? 'No market data has been loaded yet'}</Text>
-              <Text variant="bodySmall" color="textSecondary">
-                Scores, targets, analyst figures and earnings update after each US market close.
-                Prices are in US dollars.
-              </Text>
-            </Card>
-          )}
+          {({ source, isSimulated }) =>
+            isSimulated ? (
+              <SimulatedDataNotice />
+            ) : (
+              <Card gap="xs">
+                <Text variant="bodyStrong">{source ?? 'No market data has been loaded yet'}</Text>
+                <Text variant="bodySmall" color="textSecondary">
+                  Scores, targets, analyst figures and earnings update after each US market close.
+                  Prices are in US dollars.
+                </Text>
+              </Card>
+            )
+          }
         </QueryBoundary>
       </Section>
       <Section title="How we treat it">

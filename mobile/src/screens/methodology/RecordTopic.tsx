@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { Lead, StepsCard } from './parts';
+import { Lead, StepsCard } from './Explanation';
 
 const STEPS = [
   {

@@ -12,7 +12,7 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { SCORE_BANDS } from '../../format/score';
 import { createStyles, radius, useTheme } from '../../theme';
-import { Lead } from './parts';
+import { Lead } from './Explanation';
 
 const FACTORS = [
   {
@@ -38,6 +38,8 @@ const MARKET_CONDITIONS = [
   'How many stocks are rising',
   'Each factor’s recent results',
 ];
+// One bar per percentage point from 10 to 40. The three labelled ones are opaque.
+const WEIGHT_TICKS = Array.from({ length: 31 }, (_, index) => 10 + index);
 
 export function ScoreTopic() {
   return (
@@ -67,11 +69,16 @@ export function ScoreTopic() {
             text="A model learns which factors did well in conditions like today’s, and leans towards them slowly. No factor can take over or drop out."
           />
           <WeightRange />
-          <Row wrap gap="sm">
-            {MARKET_CONDITIONS.map((condition) => (
-              <Tag key={condition} label={condition} />
-            ))}
-          </Row>
+          <Column gap="sm">
+            <Text variant="caption" color="textTertiary">
+              What the model looks at
+            </Text>
+            <Row wrap gap="sm">
+              {MARKET_CONDITIONS.map((condition) => (
+                <Tag key={condition} label={condition} />
+              ))}
+            </Row>
+          </Column>
         </Card>
       </Section>
     </>
@@ -107,9 +114,14 @@ function WeightRange() {
       aria-label="Each factor counts for between 10% and 40% of the score. An equal share is 25%."
       gap="sm"
     >
-      <View style={[styles.bar, styles.weightTrack]}>
-        <View style={styles.equalMarker} />
-      </View>
+      <Row align="flex-end" justify="space-between">
+        {WEIGHT_TICKS.map((weight) => (
+          <View
+            key={weight}
+            style={[styles.weightTick, { height: weight, opacity: weight % 15 === 10 ? 1 : 0.3 }]}
+          />
+        ))}
+      </Row>
       <Row justify="space-between">
         <WeightLabel value="10%" label="At least" align="flex-start" />
         <WeightLabel value="25%" label="Equal share" align="center" />
@@ -140,13 +152,5 @@ function WeightLabel({
 
 const useStyles = createStyles((colors) => ({
   bar: { height: 8, borderRadius: radius.pill },
-  weightTrack: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primary },
-  equalMarker: {
-    width: 18,
-    height: 18,
-    borderRadius: radius.pill,
-    borderWidth: 3,
-    borderColor: colors.surface,
-    backgroundColor: colors.textPrimary,
-  },
+  weightTick: { width: 5, borderRadius: 2, backgroundColor: colors.primary },
 }));

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { formatDate } from '../../format/date';
 import { formatNumber } from '../../format/number';
 import { CoverageCard, ErrorCard, RankingCard } from './AccuracyCards';
-import { StepsCard } from './parts';
+import { Lead, StepsCard } from './Explanation';
 import { SimulatedDataNotice } from './SimulatedDataNotice';
 
 const STEPS = [
@@ -40,6 +40,12 @@ export function TargetTopic() {
   );
   return (
     <>
+      <Card>
+        <Lead
+          title="An estimate, not a promise"
+          text="The average price change to expect over the next 50 trading days, and the range around it."
+        />
+      </Card>
       <Section title="Measured accuracy" asOf={query.data?.asOf} isStale={query.data?.isStale}>
         <QueryBoundary query={query} notFound={notMeasured}>
           {(statistics) => (

@@ -1,6 +1,6 @@
 import type { TargetStatistics } from '../../api/targets';
 import { formatPercent } from '../../format/number';
-import type { Explanation } from './parts';
+import type { Explanation } from './Explanation';
 
 /** Two standard errors span about 95% of the results that chance alone produces. */
 export const MARGIN_IN_STANDARD_ERRORS = 2;

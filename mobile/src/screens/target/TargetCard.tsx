@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Target } from '../../api/targets';
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { TextLink } from '../../components/TextLink';
 import { formatDate } from '../../format/date';
 import { formatMoney, formatPercentChange, formatPrice, getChangeColor } from '../../format/number';
 import { spacing } from '../../theme';
@@ -60,13 +61,15 @@ export function TargetCard({ target }: { target: Target }) {
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
       />
-      <Row gap="md" style={styles.footer}>
+      <Row style={styles.footer}>
         <Text variant="caption" color="textSecondary" style={styles.range}>
           {describeRange(target)}
         </Text>
-        <TextLink
-          label="Accuracy"
-          aria-label="How accurate is the smart target?"
+        <IconButton
+          icon={Info}
+          variant="plain"
+          color="textTertiary"
+          label="How accurate is the smart target?"
           onPress={() => navigation.navigate('Methodology', { topic: 'target' })}
         />
       </Row>
@@ -76,6 +79,7 @@ export function TargetCard({ target }: { target: Target }) {
 
 const styles = StyleSheet.create({
   figures: { columnGap: spacing.sm, flexShrink: 1 },
-  footer: { marginTop: spacing.xs },
+  // The button's touch target extends into the card's padding.
+  footer: { marginTop: -spacing.sm, marginRight: -spacing.md, marginBottom: -spacing.md },
   range: { flex: 1 },
 });

@@ -25,6 +25,7 @@ const TARGET: Target = {
     { date: '2026-12-08', close: 214.36 },
   ],
   asOf: '2026-12-08T21:00:00Z',
+  staleAt: '2026-12-11T21:00:00Z',
   isStale: false,
 };
 
@@ -76,10 +77,16 @@ test('tags a stale target', async () => {
   expect(await screen.findByText('Stale')).toBeOnTheScreen();
 });
 
-test('Accuracy opens the smart target topic of Methodology', async () => {
+test('tags a cached target that has become stale since it was fetched', async () => {
+  await renderTarget({ ...TARGET, staleAt: '2026-12-08T21:00:00Z' });
+
+  expect(await screen.findByText('Stale')).toBeOnTheScreen();
+});
+
+test('the info button opens the smart target topic of Methodology', async () => {
   const { user, getCurrentRoute } = await renderTarget(TARGET);
 
-  await user.press(await screen.findByText('Accuracy'));
+  await user.press(await screen.findByLabelText('How accurate is the smart target?'));
 
   expect(getCurrentRoute()).toEqual({ name: 'Methodology', params: { topic: 'target' } });
 });

@@ -1,3 +1,4 @@
+import { isAfter } from 'date-fns/isAfter';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 
 import { useIsSubscriber } from '../../api/account';
@@ -8,6 +9,7 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { SkeletonCard } from '../../components/Skeleton';
 import { formatMarketTime } from '../../format/date';
+import { useNow } from '../../hooks/useNow';
 import { CONE_HEIGHT } from './coneLayout';
 import { LockedTarget } from './LockedTarget';
 import { TargetCard } from './TargetCard';
@@ -35,8 +37,11 @@ export function TargetSection({ ticker }: { ticker: string }) {
 function SubscriberTargetSection({ ticker }: { ticker: string }) {
   const query = useTargetQuery(ticker);
   const target = query.data?.unavailableReason === null ? query.data : undefined;
+  const now = useNow();
+  // A cached target can become stale after the server sent it.
+  const isStale = target && (target.isStale || isAfter(now, target.staleAt));
   return (
-    <Section title={TITLE} note={target && formatMarketTime(target.asOf)} isStale={target?.isStale}>
+    <Section title={TITLE} note={target && formatMarketTime(target.asOf)} isStale={isStale}>
       <QueryBoundary
         query={query}
         skeleton={<SkeletonCard height={CONE_HEIGHT} />}
