@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated
 
-from sqlalchemy import ARRAY, CheckConstraint, Double, ForeignKey, Numeric
+from sqlalchemy import ARRAY, CheckConstraint, Double, ForeignKey, Index, Numeric
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fourscore.companies.search_terms import build_search_terms
@@ -18,6 +18,17 @@ class Company(Base):
     __table_args__ = (
         CheckConstraint("last_price > 0", name="last_price_positive"),
         CheckConstraint("score BETWEEN 0 AND 100", name="score_range"),
+        Index(
+            "ix_companies_ticker_prefix", "ticker", postgresql_ops={"ticker": "text_pattern_ops"}
+        ),
+        Index(
+            "ix_companies_search_terms",
+            "search_terms",
+            postgresql_using="gin",
+            postgresql_ops={"search_terms": "gin_trgm_ops"},
+            # Names rarely change, and every search would scan the pending list.
+            postgresql_with={"fastupdate": "off"},
+        ),
     )
 
     id: Mapped[int] = mapped_column(primary_key=True)

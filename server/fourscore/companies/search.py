@@ -2,7 +2,8 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, case, func, or_, select
+from sqlalchemy import ColumnElement, any_, case, func, or_, select
+from sqlalchemy.orm import defer
 
 from fourscore.companies.models import Company, TickerChange
 from fourscore.companies.search_terms import split_words
@@ -23,16 +24,17 @@ def search_companies(text: str, limit: int) -> Sequence[Company]:
 
 
 def _find_matches(term: str, limit: int) -> Sequence[Company]:
-    ticker = func.replace(Company.ticker, ".", "")
-    former_holders = select(TickerChange.company_id).where(
-        func.replace(TickerChange.old_ticker, ".", "") == term.upper()
-    )
+    """Every condition has an index, so only the matching rows are read."""
+    ticker = term.upper()
+    # The separator of a share class was removed from `term` and could have been anywhere.
+    spellings = [ticker, *(f"{ticker[:index]}.{ticker[index:]}" for index in range(1, len(ticker)))]
+    former_holders = select(TickerChange.company_id).where(TickerChange.old_ticker.in_(spellings))
     conditions = [
-        ticker == term.upper(),
-        Company.id.in_(former_holders),
-        ticker.startswith(term.upper()),
-        Company.search_terms.startswith(f" {term}"),
-        Company.search_terms.contains(f" {term}"),
+        Company.ticker.in_(spellings),
+        Company.id == any_(func.array(former_holders.scalar_subquery())),
+        Company.ticker.like(f"{ticker}%"),
+        Company.search_terms.like(f" {term}%"),
+        Company.search_terms.like(f"% {term}%"),
     ]
     rank = case(*((condition, index) for index, condition in enumerate(conditions)))
     return _list_ranked(or_(*conditions), rank, limit)
@@ -65,5 +67,9 @@ def _list_ranked(
     """Order by `rank`, and within it put listed companies first and then the largest."""
     order = Company.delisted_on.is_not(None), Company.market_cap.desc().nulls_last(), Company.ticker
     return db.session.scalars(
-        select(Company).where(condition).order_by(rank, *order).limit(limit)
+        select(Company)
+        .options(defer(Company.description), defer(Company.sparkline))
+        .where(condition)
+        .order_by(rank, *order)
+        .limit(limit)
     ).all()

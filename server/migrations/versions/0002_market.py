@@ -9,6 +9,7 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS fuzzystrmatch")
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "benchmark_levels",
         sa.Column("date", sa.Date(), nullable=False),
@@ -45,6 +46,20 @@ def upgrade() -> None:
         sa.CheckConstraint("score BETWEEN 0 AND 100", name=op.f("ck_companies_score_range")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
         sa.UniqueConstraint("ticker", name=op.f("uq_companies_ticker")),
+    )
+    op.create_index(
+        "ix_companies_ticker_prefix",
+        "companies",
+        ["ticker"],
+        postgresql_ops={"ticker": "text_pattern_ops"},
+    )
+    op.create_index(
+        "ix_companies_search_terms",
+        "companies",
+        ["search_terms"],
+        postgresql_using="gin",
+        postgresql_ops={"search_terms": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "feed_state",
