@@ -9,7 +9,7 @@ test('Home leads through the calendar to the earnings of a favorite', async ({ p
   await expect(page.getByRole('button', { name: /^AAPL earnings, / })).toBeVisible();
 
   await page.getByRole('button', { name: 'Calendar' }).click();
-  await page.getByRole('button', { name: /^AAPL, Apple.*Est\./ }).click();
+  await page.getByRole('button', { name: /^AAPL, Apple.*EPS est\./ }).click();
   await page.getByRole('button', { name: /^Show all/ }).click();
 
   await expect(page.getByLabel(/: expected .*, actual /)).toHaveCount(history.length);

@@ -66,14 +66,14 @@ test('earnings calendar', async ({ page, openApp, capture, network }) => {
   await capture('earnings-reporting-soon', { narrow: true });
 
   await page.getByRole('button', { name: 'Calendar' }).click();
-  await expect(page.getByText(/^Est\. /).first()).toBeVisible();
+  await expect(page.getByText(/^EPS est\. /).first()).toBeVisible();
   await capture('earnings-calendar-favorites');
 
   const release = await network.hold(CALENDAR_PATH);
   await page.getByRole('tab', { name: 'All companies' }).click();
   await capture('earnings-calendar-loading');
   await release();
-  await expect(page.getByText(/^Est\. /).first()).toBeVisible();
+  await expect(page.getByText(/^EPS est\. /).first()).toBeVisible();
   await capture('earnings-calendar', { narrow: true });
 
   await page.getByRole('tab', { name: 'Reported' }).click();

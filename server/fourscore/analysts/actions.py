@@ -74,9 +74,11 @@ def load_actions(
 
 def _adjust_action(row: Row[*tuple[Any, ...]], basis: ShareBasis) -> AdjustedAction:
     day, firm, action, rating, previous_rating, target, previous, preceding_day, preceding = row
+    if not basis.has_adjustment_after(preceding_day or day):
+        return AdjustedAction(day, firm, action, rating, previous_rating, target, previous, False)
     adjusted_target = basis.adjust_price(target, day)
     adjusted_previous = basis.adjust_price(previous, day)
-    if previous and preceding:
+    if previous and preceding and basis.has_adjustment_after(preceding_day, until=day):
         # Vendors restate previous_target_price after a split but not after a spin-off. Of the
         # two possible bases, the right one agrees with the firm's preceding target.
         expected = basis.adjust_price(preceding, preceding_day)

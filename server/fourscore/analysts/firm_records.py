@@ -8,6 +8,7 @@ from sqlalchemy import delete, func, select
 from fourscore.analysts.models import FirmRecord
 from fourscore.analysts.schemas import TargetRecord
 from fourscore.companies.adjustments import ACTION_SCHEMA, select_adjustment_actions
+from fourscore.companies.closes import read_closes
 from fourscore.companies.lookup import get_feed_as_of
 from fourscore.companies.models import CorporateAction, Price
 from fourscore.companies.research_models import AnalystAction
@@ -27,7 +28,6 @@ _TARGET_SCHEMA = {
     "firm": pl.String,
     "target_price": pl.Float64,
 }
-_PRICE_SCHEMA = {"company_id": pl.Int32, "date": pl.Date, "close": pl.Float64}
 
 
 def update_firm_records() -> None:
@@ -78,12 +78,7 @@ def _load_ended_targets(as_of: date) -> pl.DataFrame:
 def _compute_outcomes(targets: pl.DataFrame) -> pl.DataFrame:
     company_ids = targets["company_id"].unique().to_list()
     start = targets.select(pl.min("date").dt.offset_by(f"-{MAX_BASE_PRICE_AGE_DAYS}d")).item()
-    prices = read_frame(
-        select(Price.company_id, Price.date, Price.close).where(
-            Price.company_id.in_(company_ids), Price.date >= start
-        ),
-        _PRICE_SCHEMA,
-    )
+    prices = read_closes(Price.company_id.in_(company_ids) & (Price.date >= start))
     actions = read_frame(
         select_adjustment_actions().where(
             CorporateAction.company_id.in_(company_ids), CorporateAction.ex_date >= start

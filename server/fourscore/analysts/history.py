@@ -4,7 +4,6 @@ from bisect import bisect_right
 from collections import deque
 from collections.abc import Sequence
 from datetime import date, timedelta
-from statistics import fmean
 
 from sqlalchemy import bindparam, func, select
 
@@ -118,7 +117,7 @@ def _estimate_mean_targets(
                 latest_by_firm[action.firm] = action.date + TARGET_LIFETIME, action.target_price
         targets = [target for expiry, target in latest_by_firm.values() if day <= expiry]
         if len(targets) >= MIN_ESTIMATE_FIRM_COUNT:
-            means[day] = round(fmean(targets), 4)
+            means[day] = round(sum(targets) / len(targets), 4)
     return means
 
 

@@ -40,6 +40,9 @@ class ShareBasis:
     price_factors: tuple[float, ...] = (1.0,)
     share_factors: tuple[float, ...] = (1.0,)
 
+    def has_adjustment_after(self, basis_date: date, until: date = date.max) -> bool:
+        return bisect_right(self.ex_dates, basis_date) < bisect_right(self.ex_dates, until)
+
     @overload
     def adjust_price(self, price: float, basis_date: date) -> float: ...
     @overload

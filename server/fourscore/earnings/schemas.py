@@ -42,6 +42,7 @@ class BeatRecord(ResponseSchema):
     quarter_count: int
     beat_count: int
     beat_streak: int
+    """Consecutive beats up to the latest report, over the whole history."""
     median_surprise_pct: float | None
 
 

@@ -49,9 +49,9 @@ def get_company_earnings(company: Company) -> CompanyEarnings:
         next_report=_build_quarter(next_row, reported_rows, basis, None) if next_row else None,
         days_until_next_report=(next_row.report_date - today).days if next_row else None,
         history=history,
-        eps_record=_build_record([(item.eps_outcome, item.eps_surprise_pct) for item in recent]),
+        eps_record=_build_record([(item.eps_outcome, item.eps_surprise_pct) for item in history]),
         revenue_record=_build_record(
-            [(item.revenue_outcome, item.revenue_surprise_pct) for item in recent]
+            [(item.revenue_outcome, item.revenue_surprise_pct) for item in history]
         ),
         average_move_pct=round(fmean(move_sizes), 2) if move_sizes else None,
         as_of=as_of,
@@ -82,8 +82,10 @@ def _build_quarter(
         ),
         None,
     )
-    eps_year_ago = year_ago and basis.adjust_eps(year_ago.eps_actual, year_ago.eps_basis_date)
-    revenue_year_ago = year_ago and year_ago.revenue_actual
+    eps_year_ago = revenue_year_ago = None
+    if year_ago:
+        eps_year_ago = basis.adjust_eps(year_ago.eps_actual, year_ago.eps_basis_date)
+        revenue_year_ago = year_ago.revenue_actual
     figure_kind = "actual" if _has_results(row) else "estimate"
     return EarningsQuarter(
         **fields,
@@ -99,13 +101,15 @@ def _build_record(
     results: Sequence[tuple[EarningsOutcome | None, float | None]],
 ) -> BeatRecord | None:
     """Summarize (outcome, surprise_pct) pairs, which are newest first."""
-    beats = [outcome == EarningsOutcome.BEAT for outcome, _ in results if outcome]
-    surprises = [surprise for _, surprise in results if surprise is not None]
-    if not beats:
+    outcomes = [outcome for outcome, _ in results if outcome]
+    recent = results[:RECORD_QUARTER_COUNT]
+    recent_outcomes = [outcome for outcome, _ in recent if outcome]
+    surprises = [surprise for _, surprise in recent if surprise is not None]
+    if not recent_outcomes:
         return None
     return BeatRecord(
-        quarter_count=len(beats),
-        beat_count=sum(beats),
-        beat_streak=sum(takewhile(bool, beats)),
+        quarter_count=len(recent_outcomes),
+        beat_count=recent_outcomes.count(EarningsOutcome.BEAT),
+        beat_streak=len(list(takewhile(lambda outcome: outcome == EarningsOutcome.BEAT, outcomes))),
         median_surprise_pct=round(median(surprises), 2) if surprises else None,
     )

@@ -126,6 +126,15 @@ def test_beat_record_omits_quarters_without_estimate(client, company):
     }
 
 
+def test_beat_streak_extends_past_12_quarters_of_record(client, company):
+    for year in range(2014, 2027):
+        EarningsFactory(company_id=company.id, period_end=date(year, 9, 30))
+
+    record = get_earnings(client)["epsRecord"]
+
+    assert (record["quarterCount"], record["beatStreak"]) == (12, 13)
+
+
 def test_company_without_earnings_has_empty_history(client, company):
     earnings = get_earnings(client)
 

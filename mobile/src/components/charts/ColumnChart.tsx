@@ -33,6 +33,7 @@ const DATE_AXIS_HEIGHT = 22;
 const DATE_LABEL_WIDTH = 44;
 const TICK_CHARACTER_WIDTH = 6.6;
 const PLOT_PADDING = 10;
+const MAX_TICK_COUNT = 5;
 const MAX_BAR_WIDTH = 26;
 const PRESS_DELAY_MS = 150;
 
@@ -44,6 +45,13 @@ function createValueScale(columns: readonly ChartColumn[], plotHeight: number) {
   return scaleLinear([min - padding, max + padding], [plotHeight - PLOT_PADDING, PLOT_PADDING]);
 }
 
+/** Keeps every second tick, zero among them, when there are more than MAX_TICK_COUNT. */
+function thinTicks(ticks: number[]): number[] {
+  const [first = 0, second = 0] = ticks;
+  if (ticks.length <= MAX_TICK_COUNT) return ticks;
+  return ticks.filter((tick) => Math.round(tick / (second - first)) % 2 === 0);
+}
+
 /** One column per month or quarter on a value axis. A press shows the column's readings. */
 export function ColumnChart({ title, columns, formatTick, height = 136 }: Props) {
   const styles = useStyles();
@@ -53,12 +61,14 @@ export function ColumnChart({ title, columns, formatTick, height = 136 }: Props)
 
   const plotHeight = height - DATE_AXIS_HEIGHT;
   const getY = createValueScale(columns, plotHeight);
-  const ticks = getY.ticks(getY.ticks(3).length < 3 ? 4 : 3);
+  const ticks = thinTicks(getY.ticks(5));
   const tickLength = Math.max(...ticks.map((tick) => formatTick(tick).length));
   const axisWidth = tickLength * TICK_CHARACTER_WIDTH + spacing.sm;
   const columnWidth = Math.max(1, width - axisWidth) / columns.length;
   const getX = (index: number) => axisWidth + (index + 0.5) * columnWidth;
-  const labelStep = Math.ceil(DATE_LABEL_WIDTH / columnWidth);
+  // The last label moves left by this much to stay inside the chart.
+  const labelOverhang = Math.max(0, (DATE_LABEL_WIDTH - columnWidth) / 2);
+  const labelStep = Math.ceil((DATE_LABEL_WIDTH + labelOverhang) / columnWidth);
 
   function selectColumn({ x }: { x: number }) {
     const index = Math.floor((x - axisWidth) / columnWidth);

@@ -19,7 +19,7 @@ function describeReport(report: EarningsCalendarItem): {
   const { epsEstimate, epsActual, epsOutcome, epsSurprisePct, revenueActual } = report;
   if (epsActual === null && revenueActual === null) {
     return {
-      figure: epsEstimate === null ? 'No estimate' : `Est. ${formatMoney(epsEstimate)}`,
+      figure: epsEstimate === null ? 'No estimate' : `EPS est. ${formatMoney(epsEstimate)}`,
       detail: describeReportTime(report.reportTime),
       color: 'textTertiary',
     };

@@ -171,7 +171,7 @@ describe('calendar', () => {
     expect(await screen.findByText('Today')).toBeOnTheScreen();
     expect(screen.getByText('Beat +9.3%')).toBeOnTheScreen();
     expect(screen.getByText('Thu, Dec 10')).toBeOnTheScreen();
-    expect(screen.getByText('Est. $1.85')).toBeOnTheScreen();
+    expect(screen.getByText('EPS est. $1.85')).toBeOnTheScreen();
   });
 
   test('offers all companies when no favorite reports', async () => {
@@ -181,7 +181,7 @@ describe('calendar', () => {
 
     await user.press(await screen.findByText('Show all companies'));
 
-    expect(await screen.findByText('Est. $1.85')).toBeOnTheScreen();
+    expect(await screen.findByText('EPS est. $1.85')).toBeOnTheScreen();
   });
 
   test('opens the earnings of a company that reports soon', async () => {
@@ -213,7 +213,7 @@ describe('text', () => {
   });
 
   test.each([
-    [0.1, 'From a loss'],
+    [0.1, 'Up from a loss'],
     [-0.5, 'Smaller loss'],
     [-2, 'Larger loss'],
   ])('describes growth from -1 to %d in words', (epsActual, expected) => {

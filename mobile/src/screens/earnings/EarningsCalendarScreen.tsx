@@ -17,11 +17,8 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/Section';
 import { type Option, SegmentedControl } from '../../components/SegmentedControl';
-import { Row } from '../../components/Stack';
-import { StaleTag } from '../../components/Tag';
-import { Text } from '../../components/Text';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
-import { formatAsOf, formatDate } from '../../format/date';
+import { formatDate } from '../../format/date';
 import { spacing } from '../../theme';
 import { CalendarRow } from './CalendarRow';
 import { describeDay } from './reportText';
@@ -57,7 +54,9 @@ export function EarningsCalendarScreen() {
           <View style={[styles.day, index === 0 && styles.firstDay]}>
             <SectionTitle
               title={describeDay(reportDate, today)}
-              note={today.startsWith(year) ? undefined : year}
+              note={index === 0 || today.startsWith(year) ? undefined : year}
+              asOf={index === 0 ? page?.asOf : undefined}
+              isStale={index === 0 && page?.isStale}
             />
           </View>
         )}
@@ -72,17 +71,9 @@ export function EarningsCalendarScreen() {
     <>
       <Header title="Earnings calendar" />
       <UnderlineTabs options={PERIODS} value={period} onChange={setPeriod} />
-      <Row justify="space-between" wrap style={styles.filters}>
+      <View style={styles.filters}>
         <SegmentedControl options={SCOPES} value={scope} onChange={setScope} />
-        <Row gap="sm">
-          {page?.isStale && <StaleTag />}
-          {page?.asOf && (
-            <Text variant="figureTiny" color="textTertiary">
-              {formatAsOf(page.asOf)}
-            </Text>
-          )}
-        </Row>
-      </Row>
+      </View>
     </>
   );
   const isAll = scope === 'all';

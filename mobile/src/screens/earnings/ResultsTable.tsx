@@ -58,13 +58,17 @@ function ResultRow({
   metric,
   isDetailed,
 }: Omit<Props, 'quarters'> & { quarter: EarningsQuarter }) {
-  const { estimate, actual, outcome, surprisePct, yearAgo } = selectFigures(quarter, metric);
+  const { estimate, actual, outcome, surprisePct, yearAgo, growthPct } = selectFigures(
+    quarter,
+    metric,
+  );
   const period = formatDate(quarter.period, 'month');
   const [expected, reported] = [formatFigure(estimate, metric), formatFigure(actual, metric)];
   const surprise = describeSurprise(outcome, surprisePct);
   const details = [
     `Reported ${formatDate(quarter.reportDate)}`,
-    actual !== null && yearAgo !== null && `${describeGrowth(quarter, metric)} YoY`,
+    growthPct !== null && `${formatChange(growthPct)} YoY`,
+    actual !== null && yearAgo !== null && yearAgo < 0 && describeGrowth(quarter, metric),
     quarter.priceMovePct !== null && `Stock ${formatChange(quarter.priceMovePct)}`,
   ].filter((detail) => detail !== false);
   const label = `${period}: expected ${expected}, actual ${reported}, surprise ${surprise.label}`;

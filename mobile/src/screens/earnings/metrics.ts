@@ -58,7 +58,7 @@ export function describeGrowth(quarter: EarningsQuarter, metric: Metric): string
   const { actual, estimate, yearAgo, growthPct } = selectFigures(quarter, metric);
   const current = actual ?? estimate;
   if (current === null || yearAgo === null || yearAgo >= 0) return formatChange(growthPct);
-  if (current >= 0) return 'From a loss';
+  if (current >= 0) return 'Up from a loss';
   if (current === yearAgo) return 'Same loss';
   return current > yearAgo ? 'Smaller loss' : 'Larger loss';
 }
