@@ -19,7 +19,7 @@ test('acceptance 2: searching "AAP" opens a scored company, and its star adds it
     page.getByRole('img', { name: `Score ${total} out of 100` }).filter({ hasText: 'out of 100' }),
   ).toBeVisible();
   await page.getByRole('button', { name: /to favourites/ }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('tab', { name: 'Home' }).click();
 
   expect(total).toBeGreaterThanOrEqual(0);
@@ -56,7 +56,7 @@ test('an opened result becomes a recent search and can be found offline', async 
   await page.getByRole('searchbox').fill('apple');
   await page.getByRole('heading', { name: 'Companies', exact: true }).waitFor();
   await page.getByRole('button', APPLE_ROW).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: 'Clear search' }).click();
   await expect(page.getByRole('button', { name: 'Recent search: AAPL' })).toBeVisible();
 

@@ -63,7 +63,7 @@ test('search', async ({ page, openApp, capture, network }) => {
   await capture('search-results', { narrow: true });
 
   await page.getByRole('button', COMPANY_ROW).first().click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await searchField.fill('zzzzzz');
   await page.getByText('No company matches.').waitFor();
   await capture('search-empty');

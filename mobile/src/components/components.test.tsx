@@ -5,6 +5,7 @@ import { usePagedQuery } from '../api/paging';
 import { useApi } from '../api/SessionProvider';
 import { buildPage } from '../testing/builders';
 import { renderComponent } from '../testing/render';
+import { buildGraphSamples } from './charts/graphSamples';
 import { PriceChart } from './charts/PriceChart';
 import { getReadings } from './charts/timeSeriesLayout';
 import { PagedList } from './PagedList';
@@ -100,6 +101,14 @@ describe('PriceChart', () => {
 
     expect(handleSelect).toHaveBeenCalledWith({ date: '2026-12-07', value: 14 });
   });
+});
+
+it('resamples a dense series to every second pixel and keeps its ends', () => {
+  const points = Array.from({ length: 1261 }, (_, index) => ({ date: '2026-12-08', value: index }));
+
+  const values = buildGraphSamples(points, 360).map((sample) => Math.round(sample.value));
+
+  expect(values).toEqual(Array.from({ length: 181 }, (_, step) => step * 7));
 });
 
 it('reads only stepped series after their last point', () => {

@@ -1,11 +1,12 @@
 import { memo, useCallback, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type GraphPoint, LineGraph } from 'react-native-graph';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { formatPrice } from '../../format/number';
 import { playHaptic } from '../../services/haptics';
 import { applyOpacity, type ColorName, spacing, useTheme } from '../../theme';
+import { buildGraphSamples, type GraphSample } from './graphSamples';
 import { PRESS_DELAY_MS } from './pressGesture';
 import { type ChartPoint, describeSeries } from './series';
 
@@ -35,11 +36,8 @@ export const PriceChart = memo(function PriceChart({
 }: Props) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  // LineGraph omits points that are not evenly spaced, so x is the index and not the date.
-  const graphPoints = useMemo(
-    () => points.map(({ value }, index) => ({ date: new Date(index), value })),
-    [points],
-  );
+  const { width } = useWindowDimensions();
+  const samples = useMemo(() => buildGraphSamples(points, width), [points, width]);
   const isRising = (points.at(-1)?.value ?? 0) >= (points[0]?.value ?? 0);
   const lineColor = colors[color ?? (isRising ? 'positive' : 'negative')];
   const gradientColors = useMemo(
@@ -49,8 +47,8 @@ export const PriceChart = memo(function PriceChart({
 
   const handleGestureEnd = useCallback(() => onSelect(null), [onSelect]);
   const handlePointSelected = useCallback(
-    (graphPoint: GraphPoint) => onSelect(points[graphPoint.date.getTime()] ?? null),
-    [onSelect, points],
+    (graphPoint: GraphPoint) => onSelect((graphPoint as GraphSample).nearestPoint ?? null),
+    [onSelect],
   );
 
   return (
@@ -64,7 +62,7 @@ export const PriceChart = memo(function PriceChart({
         // Remounting skips the morph from the previous points.
         key={isMotionReduced ? points[0]?.date : undefined}
         animated
-        points={graphPoints}
+        points={samples}
         color={lineColor}
         gradientFillColors={gradientColors}
         lineThickness={2}
