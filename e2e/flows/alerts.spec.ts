@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { listControlRows, runControlAction } from '../support/control';
+import { apiUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { createUser, type User } from '../support/users';
 
@@ -29,7 +30,7 @@ async function setScoreAlert(page: Page, user: User): Promise<void> {
   await expect
     .poll(async () => (await user.request('GET', '/favorites')).items[0]?.alerts.score)
     .toBe(true);
-  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
 }
 
 test('acceptance 12: a score move from 55 to 82 delivers one push that opens the company', async ({
@@ -39,7 +40,7 @@ test('acceptance 12: a score move from 55 to 82 delivers one push that opens the
   const user = await createUser();
   await openApp(`/company/${TICKER}`, user);
   await setScoreAlert(page, user);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await runControlAction('move-score', { ticker: TICKER, score: 82 });
   await expect(page.getByRole('button', { name: 'Alerts, 1 unread' })).toBeVisible();
@@ -54,7 +55,8 @@ test('a push opens its company from a cold start', async ({ page, openApp }) => 
   const user = await createUser();
   await openApp(`/company/${TICKER}`, user);
   await setScoreAlert(page, user);
-  await page.goto('about:blank');
+  // Leaving the page closes the app.
+  await page.goto(`${apiUrl}/health/live`);
   await runControlAction('move-score', { ticker: TICKER, score: 82 });
   await expect.poll(() => listPushTitles(user)).toHaveLength(1);
 

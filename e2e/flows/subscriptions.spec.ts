@@ -15,7 +15,7 @@ test('acceptance 3: factor detail and the smart target are locked and open the P
   for (const lock of [FACTOR_LOCK, TARGET_LOCK]) {
     await page.getByRole('button', lock).click();
     await expect(page.getByRole('button', SUBSCRIBE_BUTTON)).toBeVisible();
-    await page.getByRole('button', { name: 'Close' }).click();
+    await page.getByRole('button', { name: 'Close', exact: true }).click();
   }
 
   await expect(page.getByTestId('implied-price')).toHaveCount(0);

@@ -49,8 +49,8 @@ test("a free user's alerts", async ({ page, openApp, capture, network }) => {
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await capture('alert-sheet-denied');
 
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: /^Alerts/ }).click();
   await page.getByRole('tab', { name: 'Companies' }).click();
   await expect(page.getByText('5 of 5 free companies in use')).toBeVisible();

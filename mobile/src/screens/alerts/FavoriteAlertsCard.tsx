@@ -45,7 +45,7 @@ export function FavoriteAlertsCard({ company: { ticker, name, logoUrl }, favorit
           </Text>
         )}
       </Row>
-      <Row gap="xs" align="stretch" wrap>
+      <Row gap="xs" align="stretch">
         {toggles.map(({ kind, isOn, isLocked }) => {
           const { title, shortTitle, icon } = ALERT_KIND_DETAILS[kind];
           const color = isOn ? 'primary' : 'textTertiary';
@@ -64,7 +64,13 @@ export function FavoriteAlertsCard({ company: { ticker, name, logoUrl }, favorit
               }}
             >
               <Icon icon={isLocked ? Lock : icon} size={18} color={color} />
-              <Text variant="footnote" color={color}>
+              <Text
+                variant="footnote"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.label}
+              >
                 {shortTitle}
               </Text>
             </Touchable>
@@ -78,8 +84,7 @@ export function FavoriteAlertsCard({ company: { ticker, name, logoUrl }, favorit
 const useStyles = createStyles((colors) => ({
   card: { marginBottom: spacing.md, padding: spacing.md },
   toggle: {
-    flexGrow: 1,
-    minWidth: 48,
+    flex: 1,
     minHeight: 54,
     alignItems: 'center',
     justifyContent: 'center',
@@ -89,5 +94,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: 'transparent',
     backgroundColor: colors.surfaceRaised,
   },
+  label: { letterSpacing: -0.3 },
   enabledToggle: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

@@ -90,7 +90,7 @@ function PlanOffer({ checkout, isBusy }: OfferProps) {
         isDisabled={!plan || !isOnline || checkout.isRestoring}
         onPress={() => plan && checkout.buyPlan(plan.productId)}
       />
-      <Text variant="footnote" color="textTertiary" align="center">
+      <Text variant="footnote" color="textTertiary" align="center" style={styles.terms}>
         {isOnline ? 'Renews until you cancel in your store account.' : OFFLINE_MESSAGE}
       </Text>
       <LegalLinks />
@@ -113,5 +113,6 @@ function PlanOffer({ checkout, isBusy }: OfferProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: 0 },
+  terms: { marginBottom: -spacing.md },
   restoreLink: { paddingRight: spacing.xs },
 });

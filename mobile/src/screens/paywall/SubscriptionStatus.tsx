@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Linking } from 'react-native';
 
@@ -25,8 +26,9 @@ export function SubscriptionStatus() {
             />
             {store && (
               <ListRow
+                icon={CreditCard}
                 title="Manage subscription"
-                subtitle={`Change or cancel your plan in ${store.name}`}
+                subtitle={`Change or cancel in ${store.name}`}
                 trailing={<Icon icon={ExternalLink} size={16} color="textTertiary" />}
                 onPress={() => void Linking.openURL(store.manageUrl)}
               />
