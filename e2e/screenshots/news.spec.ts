@@ -70,6 +70,8 @@ test('news sections and company news', async ({ page, openApp, capture }) => {
   await capture('home-top-news', { narrow: true });
 
   await page.getByRole('button', { name: /^AAPL/ }).first().click();
+  await page.getByRole('tab', { name: 'About' }).waitFor();
+  await expect(page.getByTestId('skeleton')).toHaveCount(0);
   await page.getByRole('tab', { name: 'News' }).last().click();
   await expect(stories.last()).toBeInViewport();
   await capture('company-news-section');

@@ -73,7 +73,10 @@ test('hidden post and blocking', async ({ page, openApp, capture }) => {
   await capture('post-delete');
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
-  await page.getByRole('button', { name: "Options for firstyear's post" }).first().click();
+  await expect(getPostCard(page, post.text)).toBeHidden();
+  await getPostCard(page, 'Three months of practice')
+    .getByRole('button', { name: /^Options/ })
+    .click();
   await page.getByRole('button', { name: 'Block firstyear' }).click();
   await capture('post-block');
   await page.getByRole('button', { name: 'Block', exact: true }).click();

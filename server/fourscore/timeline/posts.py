@@ -32,7 +32,9 @@ def list_posts(user_id: UUID, query: PageQuery) -> PostPage:
     rows, next_cursor = split_page(
         db.session.execute(statement).all(), query.limit, lambda row: row.Post.sequence_number
     )
-    return PostPage(items=[_build_item(user_id, *row) for row in rows], next_cursor=next_cursor)
+    return PostPage(
+        items=[_build_item(user_id, *row) for row in rows], next_cursor=next_cursor, as_of=get_now()
+    )
 
 
 def get_post(user_id: UUID, post_id: UUID) -> PostItem:

@@ -45,6 +45,7 @@ class PostPage(Page):
     """Newest first."""
 
     items: list[PostItem]
+    as_of: datetime
 
 
 class LikeState(ResponseSchema):

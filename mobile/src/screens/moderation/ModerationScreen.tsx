@@ -4,9 +4,10 @@ import { useReportedPostsQuery } from '../../api/moderation';
 import { getPageItems } from '../../api/paging';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { PagedList } from '../../components/PagedList';
+import { LivePagedList } from '../../components/LivePagedList';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/Section';
+import { formatCount } from '../../format/number';
 import { OfflineNotice } from '../timeline/OfflineNotice';
 import { PostSkeleton } from '../timeline/PostCard';
 import { ReportedPostCard } from './ReportedPostCard';
@@ -16,15 +17,16 @@ export function ModerationScreen() {
   const postCount = getPageItems(query.data).length;
   return (
     <Screen testID="moderation-screen" header={<Header title="Moderation" />}>
-      <PagedList
+      <LivePagedList
         query={query}
         layout="spaced"
+        describeNewItems={(count) => formatCount(count, 'newly reported post')}
         getKey={({ post }) => post.id}
         renderItem={(item) => <ReportedPostCard key={item.post.id} reportedPost={item} />}
         header={
           postCount > 0 && (
             <>
-              <OfflineNotice updatedAt={query.dataUpdatedAt} />
+              <OfflineNotice />
               <SectionTitle
                 title={`${postCount}${query.hasNextPage ? '+' : ''} to review`}
                 note="Oldest first"

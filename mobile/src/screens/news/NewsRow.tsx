@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { CompanySummary } from '../../api/companies';
 import type { NewsItem } from '../../api/news';
@@ -21,7 +21,8 @@ interface Props {
   variant: 'plain' | 'tagged' | 'quoted';
 }
 
-const MAX_QUOTE_COUNT = 3;
+/** The window width, in font-scaled points, that each quote needs to stay on one line. */
+const WIDTH_PER_QUOTE = 130;
 const LOGO_SIZE = 44;
 
 export function NewsRow({ item, variant }: Props) {
@@ -29,6 +30,8 @@ export function NewsRow({ item, variant }: Props) {
   const navigation = useNavigation();
   const { url, title, source, publishedAt, companies } = item;
   const age = formatRelativeTime(publishedAt, useNow());
+  const { width, fontScale } = useWindowDimensions();
+  const maxQuoteCount = Math.max(1, Math.floor(width / fontScale / WIDTH_PER_QUOTE));
   const [company] = companies;
   const hasQuotes = variant === 'quoted' && company !== undefined;
   return (
@@ -61,7 +64,7 @@ export function NewsRow({ item, variant }: Props) {
       </Touchable>
       {hasQuotes && (
         <Row wrap style={styles.quotes}>
-          {companies.slice(0, MAX_QUOTE_COUNT).map((quotedCompany) => (
+          {companies.slice(0, maxQuoteCount).map((quotedCompany) => (
             <QuoteChip key={quotedCompany.ticker} company={quotedCompany} />
           ))}
         </Row>

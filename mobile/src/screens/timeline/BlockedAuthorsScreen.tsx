@@ -26,7 +26,7 @@ export function BlockedAuthorsScreen() {
         query={query}
         getKey={(author) => author.authorId}
         renderItem={(author) => <BlockedAuthorRow key={author.authorId} author={author} />}
-        header={!isOnline && query.data && <OfflineNotice updatedAt={query.dataUpdatedAt} />}
+        header={!isOnline && query.data && <OfflineNotice />}
         skeleton={<SkeletonRows count={3} />}
         empty={
           <EmptyState

@@ -5,15 +5,15 @@ import { useIsOnline } from '../../api/network';
 import { Notice } from '../../components/Notice';
 import { formatAsOf } from '../../format/date';
 
-/** Explains the disabled actions while offline. `updatedAt` is a query's `dataUpdatedAt`. */
-export function OfflineNotice({ updatedAt }: { updatedAt?: number }) {
+/** Explains the disabled actions while offline. */
+export function OfflineNotice({ asOf }: { asOf?: string }) {
   if (useIsOnline()) return null;
   return (
     <Notice
       tone="warning"
       icon={WifiOff}
       title={OFFLINE_MESSAGE}
-      message={updatedAt ? formatAsOf(new Date(updatedAt).toISOString()) : undefined}
+      message={asOf && formatAsOf(asOf)}
     />
   );
 }

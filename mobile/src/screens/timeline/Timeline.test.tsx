@@ -14,8 +14,6 @@ import { ComposeScreen } from './ComposeScreen';
 import { PostScreen } from './PostScreen';
 import { TimelineScreen } from './TimelineScreen';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => globalThis.crypto.randomUUID() }));
-
 const POST: Post = {
   id: 'p1',
   authorId: 'a1',

@@ -45,7 +45,7 @@ export function TimelineScreen({ navigation }: TabScreenProps<'Timeline'>) {
         renderItem={(post) => <PostCard post={post} onOpenMenu={openMenu} />}
         describeNewItems={(count) => formatCount(count, 'new post')}
         isShownAtOnce={(post) => post.isOwn}
-        header={!isOnline && query.data && <OfflineNotice updatedAt={query.dataUpdatedAt} />}
+        header={!isOnline && query.data && <OfflineNotice asOf={query.data.pages[0]?.asOf} />}
         skeleton={<PostSkeleton count={4} />}
         empty={
           <EmptyState
