@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
+import { createPressGesture } from '../../components/charts/pressGesture';
 import { useElementWidth } from '../../hooks/useElementWidth';
-import { playHaptic } from '../../services/haptics';
 import { useTheme } from '../../theme';
 import { CONE_HEIGHT, type ConeValues, layOutCone, MARKER_RADIUS } from './coneLayout';
 
@@ -17,8 +17,6 @@ interface Props {
   onSelect: (index: number | null) => void;
 }
 
-const PRESS_DELAY_MS = 150;
-
 /** Recent closes, the expected path and its 80% range. */
 export function ConeChart({ values, summary, selectedIndex, onSelect }: Props) {
   const { colors } = useTheme();
@@ -27,16 +25,9 @@ export function ConeChart({ values, summary, selectedIndex, onSelect }: Props) {
   const { base, target } = layout;
   const selected = selectedIndex === null ? null : layout.getPoint(selectedIndex);
 
-  const pressGesture = Gesture.Pan()
-    .withTestId('cone-press')
-    .runOnJS(true)
-    .activateAfterLongPress(PRESS_DELAY_MS)
-    .onStart(({ x }) => {
-      playHaptic('selection');
-      onSelect(layout.findIndex(x));
-    })
-    .onUpdate(({ x }) => onSelect(layout.findIndex(x)))
-    .onFinalize(() => onSelect(null));
+  const pressGesture = createPressGesture((x) =>
+    onSelect(x === null ? null : layout.findIndex(x)),
+  ).withTestId('cone-press');
 
   return (
     <GestureDetector gesture={pressGesture} touchAction="pan-y">
