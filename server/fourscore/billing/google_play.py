@@ -91,11 +91,10 @@ def _send_request(method: str, path: str, body: object = None) -> requests.Respo
     settings = get_settings().billing
     if settings.play_service_account_file is None:
         raise PlayUnavailableError
-    client = get_google_client(settings.play_service_account_file, SCOPE)
-    application_path = f"androidpublisher/v3/applications/{settings.play_package_name}"
-    url = f"{settings.play_api_url}/{application_path}/purchases/{path}"
+    client = get_google_client(settings.play_service_account_file, SCOPE, settings.play_api_url)
+    application_path = f"/androidpublisher/v3/applications/{settings.play_package_name}"
     try:
-        response = client.send_request(method, url, body)
+        response = client.send_request(method, f"{application_path}/purchases/{path}", body)
     except requests.RequestException:
         # The cause is dropped: its text holds the URL, and so the purchase token.
         raise PlayUnavailableError from None

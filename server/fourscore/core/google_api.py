@@ -32,22 +32,24 @@ class ServiceAccount(BaseModel, hide_input_in_errors=True):
 class GoogleApiClient:
     """Thread-safe, and needs no app context once it is constructed."""
 
-    def __init__(self, service_account_file: Path, scope: str) -> None:
+    def __init__(self, service_account_file: Path, scope: str, api_url: str) -> None:
         self.account = ServiceAccount.model_validate_json(service_account_file.read_bytes())
         self._scope = scope
         self._tokens = TokenCache(self._fetch_token, ACCESS_TOKEN_LIFETIME, get_services().clock)
         self._session = requests.Session()
         self._session.mount("https://", HTTPAdapter(pool_maxsize=MAX_CONNECTION_COUNT))
         self._session.mount("http://", HTTPAdapter(pool_maxsize=MAX_CONNECTION_COUNT))
+        # Read once: scanning the environment for proxies costs as much as sending a request.
+        self._send_options = self._session.merge_environment_settings(api_url, {}, None, None, None)
+        self._api_url = api_url
 
-    def send_request(self, method: str, url: str, body: Any = None) -> requests.Response:
+    def send_request(self, method: str, path: str, body: Any = None) -> requests.Response:
         """Renew the access token and resend once on a 401. Raises requests.RequestException."""
 
         def send_with_token(token: str) -> requests.Response:
             headers = {"Authorization": f"Bearer {token}"}
-            return self._session.request(
-                method, url, json=body, headers=headers, timeout=TIMEOUT_SECONDS
-            )
+            request = requests.Request(method, self._api_url + path, headers, json=body).prepare()
+            return self._session.send(request, timeout=TIMEOUT_SECONDS, **self._send_options)
 
         token = self._tokens.get_token()
         response = send_with_token(token)
@@ -75,5 +77,5 @@ class GoogleApiClient:
 
 
 @cache
-def get_google_client(service_account_file: Path, scope: str) -> GoogleApiClient:
-    return GoogleApiClient(service_account_file, scope)
+def get_google_client(service_account_file: Path, scope: str, api_url: str) -> GoogleApiClient:
+    return GoogleApiClient(service_account_file, scope, api_url)

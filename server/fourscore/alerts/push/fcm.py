@@ -20,13 +20,12 @@ def send_messages(messages: Sequence[PushMessage]) -> list[PushResult]:
     settings = get_settings().push
     if settings.fcm_service_account_file is None:
         return [PushResult("PUSH_FCM_SERVICE_ACCOUNT_FILE is not set")] * len(messages)
-    client = get_google_client(settings.fcm_service_account_file, SCOPE)
-    url = f"{settings.fcm_url}/v1/projects/{client.account.project_id}/messages:send"
+    client = get_google_client(settings.fcm_service_account_file, SCOPE, settings.fcm_url)
     with ThreadPoolExecutor(MAX_CONNECTION_COUNT) as executor:
-        return list(executor.map(partial(_post_message, client, url), messages))
+        return list(executor.map(partial(_post_message, client), messages))
 
 
-def _post_message(client: GoogleApiClient, url: str, message: PushMessage) -> PushResult:
+def _post_message(client: GoogleApiClient, message: PushMessage) -> PushResult:
     text = message.build_text()
     payload = {
         "token": message.token,
@@ -44,8 +43,9 @@ def _post_message(client: GoogleApiClient, url: str, message: PushMessage) -> Pu
             "notification": {"channel_id": CHANNEL_ID},
         },
     }
+    path = f"/v1/projects/{client.account.project_id}/messages:send"
     try:
-        response = client.send_request("POST", url, {"message": payload})
+        response = client.send_request("POST", path, {"message": payload})
         if response.ok:
             return PushResult()
         error_body = response.json().get("error", {})
