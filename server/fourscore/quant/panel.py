@@ -1,6 +1,6 @@
 """Market data as session-by-company matrices, the input of the score and the backtest."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 
 import numpy as np
@@ -55,6 +55,7 @@ class Panel:
 
 
 def build_panel(market: MarketData) -> Panel:
+    market = _apply_delistings(market)
     companies = market.companies.sort("company_id")
     sessions = market.prices["date"].unique().sort()
     # Each function below sorts its input, which costs a third as much once it is in order.
@@ -97,6 +98,29 @@ def find_month_starts(sessions: list[date]) -> list[int]:
         for index in range(1, len(sessions))
         if sessions[index].month != sessions[index - 1].month
     ]
+
+
+def _apply_delistings(market: MarketData) -> MarketData:
+    """End each company's prices and listing at its delisting action.
+
+    A failed company's level is 0 from then on, so no later return is defined.
+    """
+    delistings = (
+        market.actions.filter(pl.col("type") == "delisting")
+        .group_by("company_id")
+        .agg(pl.col("ex_date").min())
+    )
+    companies = market.companies.join(delistings, on="company_id", how="left")
+    prices = market.prices.join(delistings, on="company_id", how="left")
+    return replace(
+        market,
+        companies=companies.select(
+            "company_id", "sector", delisted_on=pl.min_horizontal("delisted_on", "ex_date")
+        ),
+        prices=prices.filter(pl.col("date") < pl.col("ex_date").fill_null(date.max)).drop(
+            "ex_date"
+        ),
+    )
 
 
 def _compute_delisting_levels(prices: pl.DataFrame, actions: pl.DataFrame) -> pl.DataFrame:

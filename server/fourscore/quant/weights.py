@@ -138,7 +138,7 @@ def _measure_conditions(panel: Panel, index: int) -> tuple[float, float, float]:
     return (
         benchmark[-1] / benchmark.mean() - 1,
         np.diff(np.log(benchmark))[-_VOLATILITY_SESSIONS:].std(),
-        (members[-1] > members.mean(axis=0)).mean(),
+        (members[-1] > members.mean(axis=0)).sum() / max(members.shape[1], 1),
     )
 
 

@@ -3,15 +3,14 @@
 from datetime import date, timedelta
 from typing import Any
 
-import numpy as np
 import polars as pl
-from sqlalchemy import ColumnElement, LargeBinary, Select, func, select, true
+from sqlalchemy import ColumnElement, Select, select, true
 from sqlalchemy.orm import InstrumentedAttribute
 
+from fourscore.companies.closes import read_closes
 from fourscore.companies.market_models import BenchmarkLevel, IndexMember
 from fourscore.companies.models import Company, CorporateAction, Price
 from fourscore.companies.research_models import Fundamentals
-from fourscore.core.database import db
 from fourscore.core.frames import read_frame
 from fourscore.quant.filings import MAX_FILING_AGE
 from fourscore.quant.panel import MarketData, Panel, build_panel
@@ -20,8 +19,6 @@ from fourscore.quant.panel import MarketData, Panel, build_panel
 _PRICE_HISTORY = MAX_FILING_AGE + timedelta(days=7)
 # A usable report is compared with the reports of the three years before it.
 _FILING_HISTORY = timedelta(days=3 * 366 + 31)
-_CLOSE_RECORD = np.dtype([("company_id", ">i4"), ("day", ">i4"), ("close", ">f8")])
-_POSTGRESQL_EPOCH = np.datetime64("2000-01-01")
 _DTYPES: dict[str, type[pl.DataType]] = {
     "company_id": pl.Int32,
     "sector": pl.String,
@@ -43,7 +40,7 @@ def _load_panel(company_ids: Select[int] | None, first_date: date, last_date: da
     def is_included(column: InstrumentedAttribute[int]) -> ColumnElement[bool]:
         return true() if company_ids is None else column.in_(company_ids)
 
-    prices = _read_closes(is_included(Price.company_id) & Price.date.between(first_date, last_date))
+    prices = read_closes(is_included(Price.company_id) & Price.date.between(first_date, last_date))
     if prices.is_empty():
         return None
     companies = select(Company.id.label("company_id"), Company.sector, Company.delisted_on)
@@ -63,26 +60,6 @@ def _load_panel(company_ids: Select[int] | None, first_date: date, last_date: da
             index_members=_read_rows(select(IndexMember.__table__)),
             benchmark=_read_rows(select(BenchmarkLevel.__table__)),
         )
-    )
-
-
-def _read_closes(condition: ColumnElement[bool]) -> pl.DataFrame:
-    """Fetch one binary string per company: three times faster than COPY's message per row."""
-    record = func.int4send(Price.company_id).concat(
-        func.date_send(Price.date).concat(func.float8send(Price.close))
-    )
-    chunks = db.session.scalars(
-        select(func.string_agg(record, b"", type_=LargeBinary))
-        .where(condition)
-        .group_by(Price.company_id)
-    )
-    records = np.frombuffer(b"".join(chunks), dtype=_CLOSE_RECORD)
-    return pl.DataFrame(
-        {
-            "company_id": records["company_id"].astype(np.int32),
-            "date": _POSTGRESQL_EPOCH + records["day"].astype("timedelta64[D]"),
-            "close": records["close"].astype(np.float64),
-        }
     )
 
 

@@ -105,3 +105,9 @@ def test_price_move_on_the_trade_date_neither_selects_nor_pays():
 
     for band, performance in expected.bands.items():
         assert actual.bands[band].growth[1] == pytest.approx(performance.growth[1])
+
+
+def test_prices_after_a_delisting_do_not_restore_the_holding(two_holdings):
+    market = add_action(two_holdings, 2, LAST_PRICED_SESSION, "delisting", cash_per_share=25.0)
+
+    assert compute_holding_return(market) == pytest.approx(-0.20)

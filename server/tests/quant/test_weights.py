@@ -8,7 +8,7 @@ from hypothesis import strategies as st
 
 from fourscore.quant.panel import build_panel
 from fourscore.quant.weights import WEIGHT_COLUMNS, bound_weights, learn_weights
-from tests.quant.synthetic_market import build_market
+from tests.quant.synthetic_market import add_action, build_market
 
 
 @pytest.fixture(scope="module")
@@ -55,3 +55,13 @@ def test_weights_are_equal_without_index_members():
     )
 
     assert (weights.select(WEIGHT_COLUMNS).to_numpy() == 0.25).all()
+
+
+def test_failure_that_only_the_actions_record_keeps_the_weights_finite():
+    market = add_action(
+        build_market(company_count=12), 1, date(2018, 2, 28), "delisting", cash_per_share=0.0
+    )
+
+    weights = learn_weights(build_panel(market))
+
+    assert np.isfinite(weights.select(WEIGHT_COLUMNS).to_numpy()).all()
