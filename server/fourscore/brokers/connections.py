@@ -4,12 +4,15 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from fourscore.accounts.sessions import CurrentUser
 from fourscore.brokers.adapter import BrokerPosition
 from fourscore.brokers.catalog import get_broker_name
 from fourscore.brokers.credentials import call_broker
 from fourscore.brokers.models import BrokerConnection, ConnectionStatus
 from fourscore.brokers.revocation import revoke_connections
 from fourscore.brokers.schemas import ConnectionItem, ConnectionList, LiveAccount, LivePosition
+from fourscore.companies.currency import convert_total
+from fourscore.companies.lookup import get_feed_as_of
 from fourscore.companies.models import Company
 from fourscore.companies.schemas import CompanySummary
 from fourscore.core.context import get_now
@@ -44,19 +47,21 @@ def unlink_connection(user_id: UUID, connection_id: UUID) -> None:
     publish_change("connections", "orders", user_id=user_id)
 
 
-def fetch_account(user_id: UUID, connection_id: UUID) -> LiveAccount:
-    """Every amount is the broker's own; the market feed adds only names and scores."""
-    get_connection(user_id, connection_id)
+def fetch_account(user: CurrentUser, connection_id: UUID) -> LiveAccount:
+    """Every USD amount is the broker's own; the market feed adds only names and scores."""
+    get_connection(user.id, connection_id)
     account = call_broker(connection_id, lambda adapter, token: adapter.get_account(token))
     positions = sorted(account.positions, key=lambda position: -position.market_value)
     companies = db.session.scalars(
         select(Company).where(Company.ticker.in_([position.symbol for position in positions]))
     )
     company_by_ticker = {company.ticker: company for company in companies}
+    total_value = account.cash + sum(position.market_value for position in positions)
     return LiveAccount(
         cash=account.cash,
         buying_power=account.buying_power,
-        total_value=account.cash + sum(position.market_value for position in positions),
+        total_value=total_value,
+        converted_total=convert_total(total_value, user.currency, get_feed_as_of()),
         positions=[
             _build_position(position, company_by_ticker.get(position.symbol))
             for position in positions

@@ -82,7 +82,7 @@ def unlink_connection(connection_id: UUID) -> str:
 @blueprint.get("/connections/<uuid:connection_id>/account")
 @blueprint.output(LiveAccount)
 def get_account(connection_id: UUID) -> LiveAccount:
-    return connections.fetch_account(get_current_user().id, connection_id)
+    return connections.fetch_account(get_current_user(), connection_id)
 
 
 @blueprint.get("/orders")

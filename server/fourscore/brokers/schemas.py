@@ -8,6 +8,7 @@ from pydantic import Field, ValidationInfo, field_validator
 from fourscore.brokers.adapter import OrderType
 from fourscore.brokers.models import ConnectionStatus
 from fourscore.brokers.states import OrderState
+from fourscore.companies.currency import ConvertedTotal
 from fourscore.companies.schemas import CompanySummary
 from fourscore.companies.trading import TradeSide
 from fourscore.core.paging import Page, PageQuery
@@ -79,6 +80,7 @@ class LiveAccount(ResponseSchema):
     cash: Money
     buying_power: Money
     total_value: Money
+    converted_total: ConvertedTotal | None
     positions: list[LivePosition]
     as_of: datetime
 

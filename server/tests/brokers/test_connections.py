@@ -1,3 +1,4 @@
+from decimal import Decimal
 from functools import partial
 
 import pytest
@@ -7,11 +8,13 @@ from sqlalchemy import select
 
 from fourscore.brokers.models import BrokerRevocation
 from fourscore.brokers.revocation import send_due_revocations
+from fourscore.companies.market_models import FxRate
 from fourscore.core.context import get_settings
 from fourscore.core.database import db
 from fourscore.settings.brokers import BrokerSettings
 from tests.brokers.support import get_order, link_broker, post_order
-from tests.support import create_client, run_concurrently
+from tests.factories import FeedStateFactory
+from tests.support import TEST_SESSION, create_client, run_concurrently
 
 
 def get_account(client, connection):
@@ -33,6 +36,16 @@ def test_account_reflects_a_fill(client, connection, broker):
     # 1,500 of AAPL, and 102.5 opening shares at the fake's default price of 100.
     assert account["totalValue"] == "35550.00"
     assert (position["qty"], position["gain"], position["gainPct"]) == ("10", "300.00", 25)
+
+
+def test_total_is_converted_to_the_display_currency(client, user, connection):
+    user.currency = "EUR"
+    db.session.add(FxRate(currency="EUR", date=TEST_SESSION, units_per_usd=Decimal("0.8")))
+    FeedStateFactory()
+
+    account = get_account(client, connection).json
+
+    assert (account["totalValue"], account["convertedTotal"]["amount"]) == ("35250.00", "28200.00")
 
 
 def test_holding_outside_the_feed_is_listed_without_a_company(client, connection):

@@ -1,9 +1,8 @@
 import Big from 'big.js';
 
 import type { Connection, LiveAccount } from '../../api/connections';
-import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
-import { Stat } from '../../components/StatTile';
+import { StatTile } from '../../components/StatTile';
 import { Text } from '../../components/Text';
 import { formatCurrency, formatMoney, getChangeColor } from '../../format/number';
 import { RealMoneyTag } from '../orders/TicketFrame';
@@ -45,13 +44,14 @@ export function AccountBalance({ connection, account }: Props) {
           </Text>
         )}
       </Column>
-      <Card>
-        <Row justify="space-between" gap="sm" wrap>
-          <Stat label="Cash" value={formatMoney(cash)} />
-          <Stat label="Invested" value={formatMoney(new Big(totalValue).minus(cash).toFixed())} />
-          <Stat label="Buying power" value={formatMoney(buyingPower)} />
-        </Row>
-      </Card>
+      <Row gap="sm">
+        <StatTile label="Cash" value={formatMoney(cash)} valueVariant="figureStrong" />
+        <StatTile
+          label="Buying power"
+          value={formatMoney(buyingPower)}
+          valueVariant="figureStrong"
+        />
+      </Row>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { type Connection, useConnectionsQuery, useLiveAccountQuery } from '../../api/connections';
 import { useOrdersQuery } from '../../api/orders';
@@ -10,8 +11,8 @@ import { Chip } from '../../components/Chip';
 import { QueryFallback } from '../../components/QueryBoundary';
 import { ScrollContent } from '../../components/Screen';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
-import { Column, Row } from '../../components/Stack';
-import { radius } from '../../theme';
+import { Column } from '../../components/Stack';
+import { radius, spacing } from '../../theme';
 import { AccountBalance } from './AccountBalance';
 import { formatAccountId } from './connectionText';
 import { LinkedAccounts } from './LinkedAccounts';
@@ -28,7 +29,13 @@ export function LivePortfolio() {
   return (
     <ScrollContent onRefresh={useInvalidate('connections', 'orders')}>
       {connections.length > 1 && (
-        <Row role="tablist" gap="sm" wrap>
+        <ScrollView
+          horizontal
+          role="tablist"
+          showsHorizontalScrollIndicator={false}
+          style={styles.accountTabs}
+          contentContainerStyle={styles.accountTabsContent}
+        >
           {connections.map(({ id, brokerName, accountId }) => (
             <Chip
               key={id}
@@ -38,7 +45,7 @@ export function LivePortfolio() {
               onPress={() => selectConnection(id)}
             />
           ))}
-        </Row>
+        </ScrollView>
       )}
       {connection && (
         <>
@@ -109,3 +116,8 @@ function AccountSkeleton() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  accountTabs: { flexGrow: 0, marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
+  accountTabsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

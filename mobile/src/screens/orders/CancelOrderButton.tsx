@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { getErrorMessage, OFFLINE_MESSAGE } from '../../api/errorMessages';
+import { getErrorMessage } from '../../api/errorMessages';
 import { useIsOnline } from '../../api/network';
 import { type Order, useCancelOrderMutation } from '../../api/orders';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Text } from '../../components/Text';
+import { OfflineCaption } from './OfflineCaption';
 
 export function CancelOrderButton({ order }: { order: Order }) {
   const isOnline = useIsOnline();
@@ -19,11 +19,7 @@ export function CancelOrderButton({ order }: { order: Order }) {
 
   return (
     <>
-      {!isOnline && (
-        <Text variant="caption" color="textTertiary" align="center">
-          {OFFLINE_MESSAGE}
-        </Text>
-      )}
+      {!isOnline && <OfflineCaption />}
       <Button
         label="Cancel order"
         variant="secondary"

@@ -35,7 +35,7 @@ export function OrderFields({ form }: { form: OrderForm }) {
         {draft.type === 'limit' && (
           <AmountInput
             label="Limit price"
-            caption="limit price, $"
+            caption="limit price in USD"
             value={draft.limitPriceText}
             isInvalid={Boolean(limitPriceError)}
             onChangeText={(limitPriceText) => updateDraft({ limitPriceText })}
@@ -43,7 +43,7 @@ export function OrderFields({ form }: { form: OrderForm }) {
         )}
       </Row>
       <FieldMessage message={qtyError} />
-      <FieldMessage message={limitPriceError === qtyError ? undefined : limitPriceError} />
+      {limitPriceError !== qtyError && <FieldMessage message={limitPriceError} />}
       <Row justify="center" gap="sm">
         {PRESETS.map(({ label, fraction }) => (
           <Chip

@@ -45,7 +45,7 @@ async function reviewOrder(user: User, qtyText: string) {
 }
 
 function listKeys(requests: { headers: Record<string, unknown> }[]) {
-  return requests.map(({ headers }) => headers['idempotency-key'] ?? headers['Idempotency-Key']);
+  return requests.map(({ headers }) => headers['idempotency-key']);
 }
 
 describe('practice', () => {

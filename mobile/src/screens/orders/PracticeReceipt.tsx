@@ -44,7 +44,7 @@ export function PracticeReceipt({ trade, funds }: Props) {
           icon={Check}
           color="positive"
           title={`${isBuy ? 'Bought' : 'Sold'} ${formatCount(trade.qty, 'share')}`}
-          message={`${trade.ticker}, in your practice account. No real money moved.`}
+          message={`${trade.ticker}, in your practice account.\nNo real money moved.`}
         />
         <ListCard>
           <KeyValueRow label="Price" value={formatExactMoney(trade.price)} />

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CompanyDetail } from '../../api/companies';
-import { OFFLINE_MESSAGE } from '../../api/errorMessages';
 import { useIsOnline } from '../../api/network';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
@@ -22,6 +21,7 @@ import {
 } from '../../format/number';
 import type { TradingMode } from '../../navigation/routes';
 import { sizes, spacing } from '../../theme';
+import { OfflineCaption } from './OfflineCaption';
 import { OrderFields } from './OrderFields';
 import type { Funds, OrderSide } from './orderRules';
 import { ESTIMATE_LABELS, SIDE_LABELS } from './orderText';
@@ -59,11 +59,7 @@ export function Ticket(props: Props) {
   const cashName = mode === 'live' ? 'Buying power' : 'Cash';
   const footer = (
     <>
-      {!isOnline && (
-        <Text variant="caption" color="textTertiary" align="center">
-          {OFFLINE_MESSAGE}
-        </Text>
-      )}
+      {!isOnline && <OfflineCaption />}
       {blockingAction || (
         <Button
           label="Review order"

@@ -10,7 +10,7 @@ export interface Separators {
  * US phone "1,5" is not a number, because a grouping separator must precede three digits.
  */
 export function parseDecimalInput(text: string, separators: Separators): Big | null {
-  const [integer, fraction = '', ...extraParts] = normalizeSpaces(text.trim()).split(
+  const [integer = '', fraction = '', ...extraParts] = normalizeSpaces(text.trim()).split(
     separators.decimalSeparator ?? '.',
   );
   const groups = integer.split(normalizeSpaces(separators.digitGroupingSeparator ?? ','));

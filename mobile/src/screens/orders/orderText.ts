@@ -43,8 +43,8 @@ export function explainOrderState(order: Order): string {
       return `${brokerName} hasn't confirmed this order yet. We keep checking, so don't place it again.`;
     case 'submitted':
       return order.limitPrice === null
-        ? `${brokerName} has your order and will fill it at the market price.`
-        : `${brokerName} has your order and will fill it at ${formatPrice(order.limitPrice)} or better.`;
+        ? `${brokerName} has your order. It fills at the market price.`
+        : `${brokerName} has your order. It fills only at ${formatPrice(order.limitPrice)} or better.`;
     case 'partially_filled':
       return `${fill} so far. The rest is still open.`;
     case 'filled':
