@@ -73,7 +73,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
         version="1.0.0",
         spec_path=None,
         docs_path=None,
-        static_folder=None,
+        static_folder=None,  # type: ignore[arg-type]
     )
     app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
     init_context(app, settings, services)

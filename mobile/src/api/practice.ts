@@ -41,7 +41,7 @@ export function usePracticeTradeMutation() {
   const invalidatePractice = useInvalidate('practice');
   return useMutation({
     mutationFn: ({ idempotencyKey, ...body }: PracticeTradeVariables) =>
-      api.post('/practice/trades', { body, header: { 'Idempotency-Key': idempotencyKey } }),
+      api.post('/practice/trades', { body, header: { 'idempotency-key': idempotencyKey } }),
     onSettled: invalidatePractice,
     meta: { handlesError: true },
   });

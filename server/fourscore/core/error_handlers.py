@@ -6,7 +6,7 @@ from typing import Any
 import redis
 import sqlalchemy.exc
 from apiflask import APIFlask, HTTPError
-from flask.typing import ResponseReturnValue
+from apiflask.types import ResponseReturnValueType
 
 from fourscore.core.errors import ApiError, DependencyUnavailableError
 from fourscore.core.schemas import MAX_REQUEST_BYTES
@@ -31,27 +31,27 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(redis.RedisError, _handle_redis_error)
 
 
-def _handle_api_error(error: ApiError) -> ResponseReturnValue:
+def _handle_api_error(error: ApiError) -> ResponseReturnValueType:
     if error.status_code >= 500:
         logger.error("%s (%s)", error.message, type(error.__cause__).__name__)
     return _build_body(error.code, error.message, error.details), error.status_code
 
 
-def _handle_database_error(error: Exception) -> ResponseReturnValue:
+def _handle_database_error(error: Exception) -> ResponseReturnValueType:
     return _handle_dependency_error("PostgreSQL", "DATABASE_URL", error)
 
 
-def _handle_redis_error(error: Exception) -> ResponseReturnValue:
+def _handle_redis_error(error: Exception) -> ResponseReturnValueType:
     return _handle_dependency_error("Redis", "REDIS_URL", error)
 
 
-def _handle_dependency_error(name: str, variable: str, cause: Exception) -> ResponseReturnValue:
+def _handle_dependency_error(name: str, variable: str, cause: Exception) -> ResponseReturnValueType:
     error = DependencyUnavailableError(name, variable)
     error.__cause__ = cause
     return _handle_api_error(error)
 
 
-def _handle_http_error(error: HTTPError) -> ResponseReturnValue:
+def _handle_http_error(error: HTTPError) -> ResponseReturnValueType:
     """Handle the errors that Flask, APIFlask and Flask-Limiter raise."""
     message = error.message or ""
     # APIFlask groups validation messages by location: {"json": {"qty": ["..."]}}.

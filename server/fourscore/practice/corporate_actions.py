@@ -184,4 +184,5 @@ def _get_ex_date_price(action: CorporateAction) -> Decimal:
     statement = select(func.coalesce(close, Company.last_price)).where(
         Company.id == action.company_id
     )
-    return db.session.execute(statement).scalar_one()
+    price: Decimal = db.session.execute(statement).scalar_one()
+    return price

@@ -7,7 +7,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import ARRAY, Date, any_, literal, select
+from sqlalchemy import ARRAY, Date, any_, literal, select, tuple_
 
 from fourscore.companies.lookup import get_feed_as_of
 from fourscore.companies.models import Price
@@ -25,15 +25,24 @@ from fourscore.practice.schemas import (
 )
 
 MAX_VALUE_POINT_COUNT = 120
-ENTRY_CURSOR: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, lt=2**63)])
+ENTRY_CURSOR: TypeAdapter[tuple[date, int]] = TypeAdapter(
+    tuple[date, Annotated[int, Field(ge=0, lt=2**63)]]
+)
 
 
 def list_entries(user_id: UUID, query: PageQuery) -> PracticeEntryPage:
-    statement = select(PracticeEntry).where(PracticeEntry.user_id == user_id)
+    statement = (
+        select(PracticeEntry)
+        .where(PracticeEntry.user_id == user_id)
+        .order_by(PracticeEntry.session.desc(), PracticeEntry.id.desc())
+        .limit(query.limit + 1)
+    )
     if query.cursor:
-        statement = statement.where(PracticeEntry.id < decode_cursor(query.cursor, ENTRY_CURSOR))
-    rows = db.session.scalars(statement.order_by(PracticeEntry.id.desc()).limit(query.limit + 1))
-    entries, next_cursor = split_page(rows.all(), query.limit, lambda entry: entry.id)
+        sort_key = tuple_(PracticeEntry.session, PracticeEntry.id)
+        statement = statement.where(sort_key < decode_cursor(query.cursor, ENTRY_CURSOR))
+    entries, next_cursor = split_page(
+        db.session.scalars(statement).all(), query.limit, lambda entry: (entry.session, entry.id)
+    )
     return PracticeEntryPage(
         items=[_build_item(entry) for entry in entries], next_cursor=next_cursor
     )

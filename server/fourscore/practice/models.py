@@ -57,7 +57,7 @@ class PracticeEntry(Base):
     __tablename__ = "practice_entries"
     __table_args__ = (
         UniqueConstraint("user_id", "idempotency_key"),
-        Index("ix_practice_entries_history", "user_id", "id"),
+        Index("ix_practice_entries_history", "user_id", "session", "id"),
         Index(
             "ix_practice_entries_applied_once",
             "user_id",

@@ -88,6 +88,7 @@ def _get_benchmark_gain_pct(user_id: UUID) -> float | None:
         select(BenchmarkLevel.total_return_level).order_by(BenchmarkLevel.date.desc()).limit(1)
     )
     first_level = latest_level.where(BenchmarkLevel.date <= first_session)
-    return db.session.scalar(
-        select((latest_level.scalar_subquery() / first_level.scalar_subquery() - 1) * 100)
+    growth: float | None = db.session.scalar(
+        select(latest_level.scalar_subquery() / first_level.scalar_subquery())
     )
+    return None if growth is None else (growth - 1) * 100

@@ -69,7 +69,10 @@ def upgrade() -> None:
         postgresql_where="idempotency_key IS NULL",
     )
     op.create_index(
-        "ix_practice_entries_history", "practice_entries", ["user_id", "id"], unique=False
+        "ix_practice_entries_history",
+        "practice_entries",
+        ["user_id", "session", "id"],
+        unique=False,
     )
     op.create_table(
         "practice_positions",
