@@ -1,14 +1,14 @@
 import { scaleLinear } from 'd3-scale';
 import { Fragment, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { formatDate } from '../../format/date';
 import { useElementWidth } from '../../hooks/useElementWidth';
-import { playHaptic } from '../../services/haptics';
 import { createStyles, fonts, radius, spacing, useTheme } from '../../theme';
 import { Text } from '../Text';
+import { createPressGesture } from './pressGesture';
 
 export interface ChartColumn {
   /** An ISO date, labelled by its month. */
@@ -35,7 +35,6 @@ const TICK_CHARACTER_WIDTH = 6.6;
 const PLOT_PADDING = 10;
 const MAX_TICK_COUNT = 5;
 const MAX_BAR_WIDTH = 26;
-const PRESS_DELAY_MS = 150;
 
 function createValueScale(columns: readonly ChartColumn[], plotHeight: number) {
   const values = columns.flatMap((column) => column.values).filter((value) => value !== null);
@@ -70,20 +69,11 @@ export function ColumnChart({ title, columns, formatTick, height = 136 }: Props)
   const labelOverhang = Math.max(0, (DATE_LABEL_WIDTH - columnWidth) / 2);
   const labelStep = Math.ceil((DATE_LABEL_WIDTH + labelOverhang) / columnWidth);
 
-  function selectColumn({ x }: { x: number }) {
+  const pressGesture = createPressGesture((x) => {
+    if (x === null) return setSelectedIndex(-1);
     const index = Math.floor((x - axisWidth) / columnWidth);
-    const clampedIndex = Math.min(columns.length - 1, Math.max(0, index));
-    if (clampedIndex !== selectedIndex) playHaptic('selection');
-    setSelectedIndex(clampedIndex);
-  }
-
-  const pressGesture = Gesture.Pan()
-    .withTestId(title)
-    .runOnJS(true)
-    .activateAfterLongPress(PRESS_DELAY_MS)
-    .onStart(selectColumn)
-    .onUpdate(selectColumn)
-    .onFinalize(() => setSelectedIndex(-1));
+    setSelectedIndex(Math.min(columns.length - 1, Math.max(0, index)));
+  }).withTestId(title);
 
   const selected = columns[selectedIndex];
   const selectedLeft = getX(selectedIndex) - columnWidth / 2;

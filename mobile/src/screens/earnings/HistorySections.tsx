@@ -55,8 +55,8 @@ export function ResultsSection({ earnings, metric }: Props) {
           height={184}
         />
         <Text variant="footnote" color="textTertiary">
-          Rings are estimates and dots are results: green for a beat, red for a miss, blue without
-          an estimate.
+          Rings are estimates and dots are results: green for a beat, red for a miss, grey when in
+          line, blue without an estimate.
         </Text>
       </Card>
     </Section>
