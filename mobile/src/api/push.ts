@@ -19,8 +19,10 @@ export function usePushPermission() {
     meta: { skipsPersistence: true },
   });
   const { mutate } = useMutation({
-    mutationFn: async () => {
-      await (status === 'undetermined' ? push.register() : push.openSystemSettings());
+    // The status is read again: a tap can come before the query has loaded.
+    mutationFn: async ({ mayOpenSettings }: { mayOpenSettings: boolean }) => {
+      if ((await push.getPermissionStatus()) === 'undetermined') await push.register();
+      else if (mayOpenSettings) await push.openSystemSettings();
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: PERMISSION_KEY }),
     meta: { handlesError: true },
@@ -29,7 +31,9 @@ export function usePushPermission() {
     /** Undefined until it has been read. */
     status,
     /** Shows the system's prompt while it can be shown, and opens the system settings after that. */
-    changePermission: () => mutate(),
+    changePermission: () => mutate({ mayOpenSettings: true }),
+    /** Shows the system's prompt unless the user has already answered it. */
+    requestPermission: () => mutate({ mayOpenSettings: false }),
   };
 }
 

@@ -17,7 +17,7 @@ export function listAlertedFavorites({ items }: FavoriteList): Favorite[] {
 
 /** One company's five toggles under the free tier's limits. A tap shows at once. */
 export function useAlertToggles(ticker: string, favorites: FavoriteList) {
-  const permission = usePushPermission();
+  const { requestPermission } = usePushPermission();
   const mutation = useAlertChangeMutation();
   const favorite = favorites.items.find((item) => item.company.ticker === ticker);
   const settings = { ...favorite?.alerts, ...usePendingAlertChanges(ticker) };
@@ -35,7 +35,7 @@ export function useAlertToggles(ticker: string, favorites: FavoriteList) {
 
   function setToggle(kind: AlertKind, isOn: boolean) {
     mutation.mutate({ ticker, alerts: { [kind]: isOn } });
-    if (isOn && permission.status === 'undetermined') permission.changePermission();
+    if (isOn) requestPermission();
   }
 
   return {
