@@ -13,7 +13,7 @@ DARK_TILE_COLOR = "#2b313b"
 
 def render_logo(icon_name: str) -> bytes:
     """Return an SVG tile in the brand's colour, which is legible on light and dark surfaces."""
-    icon = ICONS[icon_name]
+    icon = getattr(ICONS, f"get_{icon_name}_icon")()
     red, green, blue = bytes.fromhex(icon.primary_color.removeprefix("#"))
     luma = 0.299 * red + 0.587 * green + 0.114 * blue
     tile_color = icon.primary_color if luma >= MINIMUM_TILE_LUMA else DARK_TILE_COLOR

@@ -15,14 +15,13 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatDate } from '../../format/date';
 import { spacing } from '../../theme';
-import { PositionSection } from '../portfolio/PositionSection';
 import { ChartArea, ChartSkeleton } from './ChartArea';
 import { PriceReadout } from './PriceReadout';
 
 interface Props {
   company: CompanySummary;
   detail: CompanyDetail | undefined;
-  /** The chart and the position mount only once this is true. */
+  /** The chart mounts only once this is true. */
   hasPainted: boolean;
 }
 
@@ -76,7 +75,6 @@ export const Overview = memo(function Overview({ company, detail, hasPainted }: 
             message="Its shares no longer trade. These are its final prices and figures."
           />
         ) : null}
-        {hasPainted && <PositionSection ticker={ticker} />}
       </Column>
     </Column>
   );

@@ -1,15 +1,27 @@
 import { type ComponentType, memo } from 'react';
 
 import type { Option } from '../../components/SegmentedControl';
+import { Column } from '../../components/Stack';
 import { AnalystsSection } from '../analysts/AnalystsSection';
 import { EarningsSection } from '../earnings/EarningsSection';
 import { CompanyNewsSection } from '../news/CompanyNewsSection';
+import { PositionSection } from '../portfolio/PositionSection';
 import { ScoreSection } from '../score/ScoreSection';
 import { TargetSection } from '../target/TargetSection';
 import { AboutSection } from './AboutSection';
 
+/** The position has no tab, and follows the score so that the score is on the first screen. */
+function ScoreAndPosition({ ticker }: { ticker: string }) {
+  return (
+    <Column gap="lg">
+      <ScoreSection ticker={ticker} />
+      <PositionSection ticker={ticker} />
+    </Column>
+  );
+}
+
 const COMPONENTS = {
-  score: ScoreSection,
+  score: ScoreAndPosition,
   target: TargetSection,
   analysts: AnalystsSection,
   earnings: EarningsSection,
