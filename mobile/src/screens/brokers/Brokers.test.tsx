@@ -80,13 +80,13 @@ describe('linking', () => {
     expect(await screen.findByText(/nothing was linked/)).toBeOnTheScreen();
   });
 
-  test('a refused callback says that the link was not confirmed', async () => {
+  test('a refused callback asks the user to start again', async () => {
     await renderLinkBroker(
       { code: 'c', state: 's' },
       { 'POST /connections/callback': failWith(400, 'broker_authorization_failed') },
     );
 
-    expect(await screen.findByText(/didn't confirm the link/)).toBeOnTheScreen();
+    expect(await screen.findByText(/start again/)).toBeOnTheScreen();
   });
 });
 
