@@ -20,6 +20,8 @@ def build_settings(config: DevConfig) -> NewsSettings:
 class FakeNews:
     def __init__(self, config: DevConfig, clock: Clock) -> None:
         self._clock = clock
+        # Beside real prices, the app has no "Simulated data" label to cover invented headlines.
+        self._name_suffix = "" if config.is_simulated else " (simulated)"
         self._base_url = f"{config.fakes_url}/news"
         self._publishers_file = build_settings(config).publishers_file
         self.blueprint = Blueprint(
@@ -43,7 +45,7 @@ class FakeNews:
             writer = csv.writer(file)
             writer.writerow(["name", "url"])
             for index, name in enumerate(PUBLICATION_NAMES[:publisher_count]):
-                writer.writerow([name, f"{self._base_url}/feeds/{index}"])
+                writer.writerow([name + self._name_suffix, f"{self._base_url}/feeds/{index}"])
 
     def publish_story(self, title: str, publication_name: str = PUBLICATION_NAMES[0]) -> None:
         if publication_name not in PUBLICATION_NAMES:
