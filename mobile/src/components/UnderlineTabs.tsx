@@ -22,9 +22,9 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
   const tabOffsets = useRef(new Map<Value, number>());
 
   useEffect(() => {
-    scrollView.current?.scrollTo({
-      x: Math.max(0, (tabOffsets.current.get(value) ?? 0) - SCROLL_MARGIN),
-    });
+    const offset = tabOffsets.current.get(value);
+    if (offset !== undefined)
+      scrollView.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
   }, [value]);
 
   return (
