@@ -33,8 +33,8 @@ IMPORT_JOB_NAME = "feed-import"
 MAX_AS_OF_LEAD = timedelta(days=1)
 
 
-def import_feed(location: str, report_progress: Callable[[str], None]) -> None:
-    """Import the changed files of the feed at a URL or directory, in one transaction."""
+def import_feed(location: str, report_progress: Callable[[str], None]) -> int:
+    """Import the feed at a URL or directory in one transaction. Return the changed file count."""
     with hold_job_lock(IMPORT_JOB_NAME), _begin_feed_transaction():
         manifest = read_manifest(location)
         state = db.session.scalar(select(FeedState))
@@ -49,6 +49,7 @@ def import_feed(location: str, report_progress: Callable[[str], None]) -> None:
         if files:
             _import_files(location, manifest, files, state, report_progress)
         _save_state(manifest)
+        return len(files)
 
 
 def refresh_quotes(location: str) -> int:
