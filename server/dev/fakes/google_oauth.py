@@ -44,8 +44,18 @@ class FakeGoogleOAuth:
         self._clock = clock
         self._scope = scope
         self.expiry_by_token: dict[str, datetime] = {}
+        self.request_count = 0
+        self.is_failing = False
+
+    def reset(self) -> None:
+        self.expiry_by_token.clear()
+        self.request_count = 0
+        self.is_failing = False
 
     def issue_token(self) -> ResponseReturnValue:
+        self.request_count += 1
+        if self.is_failing:
+            return {"error": "temporarily_unavailable"}, 503
         if request.form.get("grant_type") != "urn:ietf:params:oauth:grant-type:jwt-bearer":
             return {"error": "unsupported_grant_type"}, 400
         try:

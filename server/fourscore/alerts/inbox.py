@@ -1,7 +1,6 @@
 from datetime import timedelta
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import delete, func, select, tuple_, update
 
 from fourscore.accounts.sessions import CurrentUser
@@ -12,10 +11,9 @@ from fourscore.core.context import get_now
 from fourscore.core.database import db
 from fourscore.core.errors import NotFoundError
 from fourscore.core.live import publish_change
-from fourscore.core.paging import PageQuery, decode_cursor, split_page
+from fourscore.core.paging import TIMESTAMP_AND_UUID_CURSOR, PageQuery, decode_cursor, split_page
 
 RETENTION_PERIOD = timedelta(days=90)
-_CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 def list_alerts(user: CurrentUser, query: PageQuery) -> AlertPage:
@@ -26,7 +24,7 @@ def list_alerts(user: CurrentUser, query: PageQuery) -> AlertPage:
         .limit(query.limit + 1)
     )
     if query.cursor:
-        sort_key = decode_cursor(query.cursor, _CURSOR_ADAPTER)
+        sort_key = decode_cursor(query.cursor, TIMESTAMP_AND_UUID_CURSOR)
         statement = statement.where(tuple_(Alert.created_at, Alert.id) < sort_key)
     alerts, next_cursor = split_page(
         db.session.scalars(statement).all(), query.limit, lambda alert: (alert.created_at, alert.id)

@@ -1,4 +1,8 @@
+from contextlib import suppress
+from uuid import UUID
+
 from apiflask import APIBlueprint
+from redis import RedisError
 
 from fourscore.accounts.authentication import get_current_user
 from fourscore.billing import service
@@ -28,7 +32,7 @@ def list_entitlements() -> EntitlementList:
 @blueprint.output(EntitlementList)
 def submit_purchase(json_data: PurchaseRequest) -> EntitlementList:
     user_id = get_current_user().id
-    limit_by_key(VERIFICATION_LIMIT, f"purchases:{user_id}")
+    _limit_verifications(user_id)
     service.submit_purchase(user_id, json_data)
     return service.list_entitlements(user_id)
 
@@ -38,7 +42,7 @@ def submit_purchase(json_data: PurchaseRequest) -> EntitlementList:
 @blueprint.output(EntitlementList)
 def restore_purchases(json_data: RestoreRequest) -> EntitlementList:
     user_id = get_current_user().id
-    limit_by_key(VERIFICATION_LIMIT, f"purchases:{user_id}")
+    _limit_verifications(user_id)
     service.restore_purchases(user_id, json_data.purchases)
     return service.list_entitlements(user_id)
 
@@ -50,3 +54,9 @@ def restore_purchases(json_data: RestoreRequest) -> EntitlementList:
 def receive_app_store_notification(json_data: AppStoreNotificationRequest) -> str:
     service.apply_app_store_notification(json_data.signed_payload)
     return ""
+
+
+def _limit_verifications(user_id: UUID) -> None:
+    # The user has already paid, so the purchase passes when Redis cannot count it.
+    with suppress(RedisError):
+        limit_by_key(VERIFICATION_LIMIT, f"purchases:{user_id}")

@@ -10,13 +10,11 @@ from fourscore.billing import app_store, google_play
 from fourscore.billing.errors import (
     InactivePurchaseError,
     InvalidPurchaseError,
-    PendingPurchaseError,
     PurchaseOwnershipError,
 )
 from fourscore.billing.models import AppStoreNotification, Store, Subscription
 from fourscore.billing.schemas import EntitlementItem, EntitlementList, PurchaseRequest
 from fourscore.billing.subscriptions import (
-    commit_entitlements,
     get_subscriptions_by_product,
     save_purchase,
 )
@@ -117,18 +115,9 @@ def recheck_play_subscriptions() -> None:
     for purchase_token in purchase_tokens:
         try:
             _acknowledge_if_needed(save_purchase(google_play.fetch_purchase(purchase_token)))
-        except (InvalidPurchaseError, PendingPurchaseError):
-            _deactivate_play_subscription(purchase_token)
-        except google_play.PlayUnavailableError as error:
+        except ApiError as error:
+            # A refusal can mean a wrong package name, so `expires_at` is left to end the access.
             logger.error("Subscription was not rechecked: %s", error.message)
-
-
-def _deactivate_play_subscription(purchase_token: str) -> None:
-    key = (Store.GOOGLE_PLAY, purchase_token)
-    subscription = db.session.get_one(Subscription, key, with_for_update=True)
-    subscription.is_active = subscription.needs_acknowledgement = False
-    subscription.reported_at = get_now()
-    commit_entitlements(subscription.user_id)
 
 
 def _acknowledge_if_needed(subscription: Subscription) -> None:

@@ -1,5 +1,6 @@
 """Stores verified purchases and derives entitlements from them."""
 
+from collections.abc import Sequence
 from dataclasses import asdict
 from uuid import UUID
 
@@ -22,34 +23,30 @@ def save_purchase(purchase: VerifiedPurchase, claimant_id: UUID | None = None) -
     """
     values = asdict(purchase)
     buyer_id = values.pop("buyer_id")
+    stored_owner_id = db.session.scalar(
+        select(Subscription.user_id).filter_by(store=purchase.store, store_id=purchase.store_id)
+    )
+    # Users are locked before the subscription, in the same order as account deletion.
+    user_ids = _lock_users(stored_owner_id, buyer_id, claimant_id)
+    existing_buyer_id = buyer_id if buyer_id in user_ids else None
     db.session.execute(insert(Subscription).values(values).on_conflict_do_nothing())
     subscription = db.session.get_one(
         Subscription, (purchase.store, purchase.store_id), with_for_update=True
     )
     previous_owner_id = subscription.user_id
-    existing_buyer_id = db.session.scalar(select(User.id).where(User.id == buyer_id))
     if _is_current(purchase, subscription):
         _update_state(subscription, purchase)
         subscription.user_id = existing_buyer_id or previous_owner_id
     if subscription.user_id is None and buyer_id:
-        subscription.user_id = existing_buyer_id or claimant_id
-    commit_entitlements(previous_owner_id, subscription.user_id)
-    return subscription
-
-
-def commit_entitlements(*user_ids: UUID | None) -> None:
-    """Rebuild the users' store entitlements from their subscriptions, commit, and notify them."""
-    locked_user_ids = db.session.scalars(
-        select(User.id)
-        .where(User.id.in_(user_ids))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-    ).all()
-    for user_id in locked_user_ids:
-        _replace_entitlements(user_id)
+        existing_claimant_id = claimant_id if claimant_id in user_ids else None
+        subscription.user_id = existing_buyer_id or existing_claimant_id
+    owner_ids = _lock_users(previous_owner_id, subscription.user_id)
+    for owner_id in owner_ids:
+        _replace_entitlements(owner_id)
     db.session.commit()
-    for user_id in locked_user_ids:
-        publish_change("me", user_id=user_id)
+    for owner_id in owner_ids:
+        publish_change("me", user_id=owner_id)
+    return subscription
 
 
 def get_subscriptions_by_product(user_id: UUID) -> dict[str, Subscription]:
@@ -60,6 +57,12 @@ def get_subscriptions_by_product(user_id: UUID) -> dict[str, Subscription]:
         .order_by(Subscription.is_active, Subscription.expires_at)
     )
     return {subscription.product_id: subscription for subscription in subscriptions}
+
+
+def _lock_users(*user_ids: UUID | None) -> Sequence[UUID]:
+    """Lock the users that exist, and return their ids."""
+    statement = select(User.id).where(User.id.in_(user_ids)).order_by(User.id)
+    return db.session.scalars(statement.with_for_update(key_share=True)).all()
 
 
 def _is_current(purchase: VerifiedPurchase, subscription: Subscription) -> bool:

@@ -43,6 +43,10 @@ class GoogleApiClient:
         self._send_options = self._session.merge_environment_settings(api_url, {}, None, None, None)
         self._api_url = api_url
 
+    def ensure_access_token(self) -> None:
+        """Fetch an access token unless one is cached. Raises requests.RequestException."""
+        self._tokens.get_token()
+
     def send_request(self, method: str, path: str, body: Any = None) -> requests.Response:
         """Renew the access token and resend once on a 401. Raises requests.RequestException."""
 

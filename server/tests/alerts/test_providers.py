@@ -129,3 +129,14 @@ def test_fcm_404_for_wrong_address_keeps_token(client, config, send_alert, monke
     send_alert()
 
     assert list_tokens() == [token]
+
+
+def test_failing_token_endpoint_is_called_once_for_a_batch(client, clock, company, fakes, pushes):
+    register_device(client, "android")
+    clock.advance(days=2)
+    fakes.push.fcm.oauth.is_failing = True
+    store_alerts(company, count=5)
+
+    dispatch_pushes()
+
+    assert (fakes.push.fcm.oauth.request_count, pushes) == (1, [])

@@ -1,12 +1,19 @@
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
+from unittest.mock import Mock
 
 import pytest
+from redis import RedisError
+from sqlalchemy import delete, select, text
 
+from fourscore.accounts.models import User
 from fourscore.billing.models import Store
 from fourscore.core.context import get_settings
+from fourscore.core.database import db
+from fourscore.core.rate_limits import limiter
 from tests.billing.support import get_tier
 from tests.factories import UserFactory
-from tests.support import create_client, run_concurrently
+from tests.support import create_client, run_concurrently, wait_until
 
 
 def test_purchase_grants_entitlement_until_its_expiry(client, store, buy_subscription):
@@ -144,3 +151,29 @@ def test_unconfigured_store_is_unavailable(client, user, stores, store, monkeypa
 
     assert response.status_code == 503
     assert stores.play.oauth.expiry_by_token == {}
+
+
+def test_purchase_passes_when_redis_cannot_count_it(client, buy_subscription, monkeypatch):
+    monkeypatch.setattr(limiter.limiter, "hit", Mock(side_effect=RedisError))
+
+    buy_subscription(Store.APP_STORE)
+
+    assert get_tier(client) == "subscriber"
+
+
+def test_notification_during_account_deletion_does_not_deadlock(
+    anonymous_client, user, stores, buy_subscription
+):
+    body = stores.app_store.build_notification(buy_subscription(Store.APP_STORE), "DID_RENEW")
+    count_blocked_requests = text(
+        "SELECT count(*) FROM pg_locks"
+        " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+
+    with ThreadPoolExecutor() as executor, db.engine.begin() as deletion:
+        deletion.execute(select(User.id).where(User.id == user.id).with_for_update())
+        request = executor.submit(anonymous_client.post, "/app-store/notifications", json=body)
+        wait_until(lambda: deletion.scalar(count_blocked_requests))
+        deletion.execute(delete(User).where(User.id == user.id))
+
+    assert request.result().status_code == 204

@@ -35,7 +35,7 @@ class FakeFcm:
         self.blueprint.post("/v1/projects/<project_id>/messages:send")(self._deliver_push)
 
     def reset(self) -> None:
-        self.oauth.expiry_by_token.clear()
+        self.oauth.reset()
         self.is_failing = False
 
     def _deliver_push(self, project_id: str) -> ResponseReturnValue:

@@ -31,7 +31,7 @@ class FakeGooglePlay:
         )(self._acknowledge_purchase)
 
     def reset(self) -> None:
-        self.oauth.expiry_by_token.clear()
+        self.oauth.reset()
         self.is_read_failing = self.is_acknowledgement_failing = False
 
     def _get_purchase(self, token: str) -> ResponseReturnValue:

@@ -21,6 +21,11 @@ def send_messages(messages: Sequence[PushMessage]) -> list[PushResult]:
     if settings.fcm_service_account_file is None:
         return [PushResult("PUSH_FCM_SERVICE_ACCOUNT_FILE is not set")] * len(messages)
     client = get_google_client(settings.fcm_service_account_file, SCOPE, settings.fcm_url)
+    try:
+        # Otherwise each message would wait in turn for an unreachable token endpoint.
+        client.ensure_access_token()
+    except requests.RequestException as error:
+        return [PushResult(f"{type(error).__name__} from the token endpoint")] * len(messages)
     with ThreadPoolExecutor(MAX_CONNECTION_COUNT) as executor:
         return list(executor.map(partial(_post_message, client), messages))
 
