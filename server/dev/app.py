@@ -26,7 +26,7 @@ def build_dev_settings(config: DevConfig) -> Settings:
         privacy_url=f"{config.fakes_url}/legal/privacy",
         sign_in_limit_per_email="1000 per hour",
         sign_in_limit_per_ip="10000 per hour",
-        mail=MailSettings(
+        smtp=MailSettings(
             host=LOOPBACK,
             port=config.smtp_port,
             security="none",

@@ -18,6 +18,7 @@ from fourscore.companies import routes as companies_routes
 from fourscore.core.context import Services, init_context
 from fourscore.core.database import init_database
 from fourscore.core.error_handlers import register_error_handlers
+from fourscore.core.json_provider import ApiJSONProvider
 from fourscore.core.live import init_live_updates
 from fourscore.core.openapi import init_openapi
 from fourscore.core.rate_limits import init_rate_limits
@@ -76,10 +77,11 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
         static_folder=None,  # type: ignore[arg-type]
     )
     app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
+    app.json = ApiJSONProvider(app)
     init_context(app, settings, services)
     init_database(app, settings.database_url)
     init_task_queue(app, settings, SCHEDULE)
-    init_mail(app, settings.mail)
+    init_mail(app, settings.smtp)
     init_authentication(app, init_live_updates(app, settings))
     init_rate_limits(app, settings)
     init_openapi(app)

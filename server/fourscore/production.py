@@ -1,7 +1,6 @@
 """The production entry: `app` for gunicorn and `flask`, `celery` for the worker and scheduler."""
 
 import logging
-import sys
 
 from flask import Flask
 from pydantic import ValidationError
@@ -20,7 +19,8 @@ def create_production_app() -> Flask:
         settings = Settings()
         storage = S3ObjectStorage(StorageSettings())
     except ValidationError as error:
-        sys.exit(f"Invalid configuration; see .env.example.\n{error}")
+        # An exception stops gunicorn, whereas it would respawn a worker that calls sys.exit.
+        raise RuntimeError(f"Invalid configuration; see .env.example.\n{error}") from None
     return create_app(settings, Services(SystemClock(), storage, generate_random_code))
 
 

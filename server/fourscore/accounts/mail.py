@@ -15,7 +15,7 @@ class _SmtpConnection(Connection):
     """Adds what Flask-Mail's connection lacks: a timeout and certificate verification."""
 
     def configure_host(self) -> smtplib.SMTP:
-        settings = get_settings().mail
+        settings = get_settings().smtp
         host: smtplib.SMTP
         if settings.security == "tls":
             host = smtplib.SMTP_SSL(

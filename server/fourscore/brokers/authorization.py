@@ -6,7 +6,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from fourscore.accounts.errors import SessionExpiredError
@@ -107,10 +107,16 @@ def _save_connection(
         raise SessionExpiredError("user was deleted during the authorization")
     changes = {"status": ConnectionStatus.ACTIVE, "encrypted_tokens": encrypt_tokens(tokens)}
     identity = {"user_id": user_id, "broker": broker_id, "account_id": account_id}
+    # A broker may share one grant between both links, so the old tokens are revoked at unlinking.
+    replaced_tokens = func.array_remove(
+        func.array_append(BrokerConnection.replaced_tokens, BrokerConnection.encrypted_tokens), None
+    )
     connection = db.session.scalars(
         insert(BrokerConnection)
         .values(**identity, **changes, created_at=get_now())
-        .on_conflict_do_update(index_elements=list(identity), set_=changes)
+        .on_conflict_do_update(
+            index_elements=list(identity), set_={**changes, "replaced_tokens": replaced_tokens}
+        )
         .returning(BrokerConnection)
     ).one()
     item = build_connection_item(connection)

@@ -4,11 +4,13 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
+    ARRAY,
     BigInteger,
     CheckConstraint,
     ForeignKey,
     Identity,
     Index,
+    Text,
     UniqueConstraint,
     text,
 )
@@ -55,6 +57,8 @@ class BrokerConnection(Base):
     account_id: Mapped[str]
     status: Mapped[ConnectionStatus]
     encrypted_tokens: Mapped[str | None]
+    replaced_tokens: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    """The encrypted tokens of earlier links, kept so that they are revoked with the connection."""
     created_at: Mapped[datetime]
 
 

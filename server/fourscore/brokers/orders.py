@@ -1,10 +1,9 @@
 """What a user does with live orders: place, read and cancel."""
 
 import logging
-from typing import Annotated, Any
+from typing import Any
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -24,11 +23,10 @@ from fourscore.core.context import get_now
 from fourscore.core.database import db
 from fourscore.core.errors import NotFoundError
 from fourscore.core.live import publish_change
-from fourscore.core.paging import decode_cursor, split_page
+from fourscore.core.paging import BIG_INTEGER_CURSOR, decode_cursor, split_page
 
 logger = logging.getLogger(__name__)
 
-CURSOR_ADAPTER: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, lt=2**63)])
 REQUEST_FIELD_NAMES = {"connection_id", "side", "type", "qty", "limit_price"}
 
 
@@ -42,6 +40,7 @@ def place_order(user: CurrentUser, idempotency_key: str, request: OrderRequest) 
     order = db.session.scalars(statement).one()
     if is_new:
         send_order(order)
+        _forward_cancellation(order)
     else:
         _require_same_request(order, request)
     return _build_detail(order)
@@ -58,7 +57,7 @@ def list_orders(user_id: UUID, query: OrderQuery) -> OrderPage:
         statement = statement.where(Order.state.in_(states))
     if query.cursor:
         statement = statement.where(
-            Order.sequence_number < decode_cursor(query.cursor, CURSOR_ADAPTER)
+            Order.sequence_number < decode_cursor(query.cursor, BIG_INTEGER_CURSOR)
         )
     rows = db.session.scalars(
         statement.order_by(Order.sequence_number.desc()).limit(query.limit + 1)
@@ -77,12 +76,17 @@ def cancel_order(user_id: UUID, order_id: UUID) -> OrderDetail:
     order.cancel_requested_at = order.cancel_requested_at or get_now()
     db.session.commit()
     publish_change("orders", user_id=user_id)
-    if order.broker_order_id:
+    _forward_cancellation(order)
+    return _build_detail(order)
+
+
+def _forward_cancellation(order: Order) -> None:
+    """Send a requested cancellation, once the broker has given the open order an id."""
+    if order.cancel_requested_at and order.broker_order_id and order.state in OPEN_STATES:
         try:
             send_cancellation(order, order.broker_order_id)
         except BrokerUnavailableError as error:
-            logger.warning("Cancellation of order %s will be retried: %s", order_id, error.message)
-    return _build_detail(order)
+            logger.warning("Cancellation of order %s will be retried: %s", order.id, error.message)
 
 
 def _save_order(user: CurrentUser, idempotency_key: str, request: OrderRequest) -> bool:

@@ -33,7 +33,9 @@ def revoke_connections(condition: ColumnElement[bool]) -> None:
         .execution_options(populate_existing=True)
     )
     for connection in connections.all():
-        queue_revocation(connection.broker, str(connection.encrypted_tokens))
+        for encrypted_tokens in (*connection.replaced_tokens, str(connection.encrypted_tokens)):
+            queue_revocation(connection.broker, encrypted_tokens)
+        connection.replaced_tokens = []
         connection.status = ConnectionStatus.REVOKED
         connection.encrypted_tokens = None
     db.session.flush()

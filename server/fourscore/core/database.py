@@ -51,6 +51,7 @@ def init_database(app: Flask, database_url: str) -> None:
         "pool_size": 10,
         "max_overflow": 10,
         "pool_timeout": 10,
+        "pool_pre_ping": True,
         # Bound parameters hold email addresses and tokens, and exceptions are logged.
         "hide_parameters": True,
         "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},

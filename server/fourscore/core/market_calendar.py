@@ -48,10 +48,6 @@ def add_sessions(start: date, session_count: int) -> date:
     return _load_schedule().sessions[_find_session_index(start) + session_count]
 
 
-def get_session_open(session: date) -> datetime:
-    return _load_schedule().opens[_find_session_index(session)]
-
-
 def get_session_close(session: date) -> datetime:
     return _load_schedule().closes[_find_session_index(session)]
 

@@ -2,9 +2,10 @@
 
 import base64
 from collections.abc import Callable, Sequence
-from typing import Any, TypeVar
+from typing import Annotated, Any, TypeVar
+from uuid import UUID
 
-from pydantic import Field, TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
 
 from fourscore.core.errors import InvalidInputError
@@ -14,6 +15,10 @@ MAX_PAGE_SIZE = 100
 
 RowT = TypeVar("RowT")
 KeyT = TypeVar("KeyT")
+
+BigIntegerKey = Annotated[int, Field(ge=0, lt=2**63)]
+BIG_INTEGER_CURSOR: TypeAdapter[int] = TypeAdapter(BigIntegerKey)
+TIMESTAMP_AND_UUID_CURSOR = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 class PageQuery(RequestSchema):

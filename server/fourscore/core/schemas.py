@@ -1,5 +1,6 @@
 """Base classes and field types of request and response bodies."""
 
+import re
 from decimal import Decimal
 from typing import Annotated, Any
 
@@ -50,8 +51,11 @@ class ErrorResponse(ResponseSchema):
     details: dict[str, Any]
 
 
+IdempotencyKey = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{8,64}$")]
+
+
 class IdempotencyHeaders(BaseModel):
-    idempotency_key: str = Field(pattern=r"^[A-Za-z0-9_-]{8,64}$")
+    idempotency_key: IdempotencyKey
 
 
 def _format_money(amount: Decimal) -> str:
@@ -64,9 +68,9 @@ def _format_decimal(value: Decimal) -> str:
     return f"{value.normalize():f}"
 
 
-def _require_string(value: object) -> object:
-    if not isinstance(value, str | Decimal):
-        raise ValueError(f"must be a decimal string, got {type(value).__name__}")
+def _require_decimal_string(value: object) -> object:
+    if not (isinstance(value, str) and re.fullmatch(r"-?[0-9]{1,20}(\.[0-9]{1,20})?", value)):
+        raise ValueError('must be a decimal string such as "12.5"')
     return value
 
 
@@ -81,7 +85,7 @@ DecimalString = Annotated[Decimal, PlainSerializer(_format_decimal), DECIMAL_STR
 PositiveDecimalInput = Annotated[
     Decimal,
     Field(gt=0, lt=1_000_000_000, decimal_places=QTY_DECIMAL_PLACES),
-    BeforeValidator(_require_string),
+    BeforeValidator(_require_decimal_string),
     DECIMAL_STRING_SCHEMA,
 ]
 """A quantity or price in a request. A fifth decimal place is an error and is never rounded."""

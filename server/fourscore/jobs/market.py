@@ -1,6 +1,8 @@
 import logging
 from collections.abc import Callable
 
+from sqlalchemy import delete
+
 from fourscore.alerts.detection import detect_market_alerts
 from fourscore.analysts.firm_records import update_firm_records
 from fourscore.companies.lookup import get_feed_as_of
@@ -27,7 +29,13 @@ def run_daily_update(report_progress: Callable[[str], None] = logger.info) -> No
     Each step is idempotent and commits its own result, so a rerun completes an interrupted run.
     """
     with hold_job_lock("daily-update"):
-        import_feed(get_settings().market_data_url, report_progress)
+        changed_file_count = import_feed(get_settings().market_data_url, report_progress)
+        session = get_feed_as_of()
+        if changed_file_count:
+            db.session.execute(delete(DailyUpdate).where(DailyUpdate.session == session))
+            db.session.commit()
+        elif db.session.get(DailyUpdate, session):
+            return
         apply_corporate_actions()
         publish_change("companies", "favorites", "market", "analysts", "earnings", "practice")
         report_progress("Computing scores")
@@ -45,9 +53,8 @@ def run_daily_update(report_progress: Callable[[str], None] = logger.info) -> No
             raise
         detect_market_alerts()
         publish_change("stats", "analysts", "targets")
-        if session := get_feed_as_of():
-            db.session.merge(DailyUpdate(session=session, completed_at=get_now()))
-            db.session.commit()
+        db.session.add(DailyUpdate(session=session, completed_at=get_now()))
+        db.session.commit()
 
 
 def is_daily_update_due() -> bool:
@@ -57,7 +64,9 @@ def is_daily_update_due() -> bool:
 
 def run_quote_update(location: str | None = None) -> None:
     """Refresh quotes from the feed at `location`, by default MARKET_DATA_URL."""
-    if refresh_quotes(location or get_settings().market_data_url):
+    with hold_job_lock("quote-update"):
+        quote_count = refresh_quotes(location or get_settings().market_data_url)
+    if quote_count:
         publish_change("companies", "favorites", "rankings", "analysts", "practice")
 
 

@@ -64,7 +64,8 @@ class _TextExtractor(HTMLParser):
 
 def _parse_title(markup: str) -> str:
     extractor = _TextExtractor()
-    extractor.feed(markup)
+    # HTMLParser raises AssertionError on a marked section that it does not know, such as "<![x]".
+    extractor.feed(markup.replace("<![", "&lt;!["))
     extractor.close()
     title = re.sub(r"[\s\x00-\x1f\ud800-\udfff]+", " ", extractor.text).strip()
     return title if len(title) <= MAX_TITLE_LENGTH else f"{title[: MAX_TITLE_LENGTH - 1]}…"

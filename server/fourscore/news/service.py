@@ -1,10 +1,9 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import ColumnElement, Select, func, select, tuple_, union
 
 from fourscore.companies.lookup import get_company
@@ -12,14 +11,14 @@ from fourscore.companies.models import Company
 from fourscore.companies.schemas import CompanySummary
 from fourscore.core.context import get_now
 from fourscore.core.database import db
-from fourscore.core.paging import decode_cursor, split_page
+from fourscore.core.paging import BigIntegerKey, decode_cursor, split_page
 from fourscore.favorites.models import Favorite
 from fourscore.news.models import Article, ArticleTag, PublisherState
 from fourscore.news.schemas import NewsItem, NewsPage, NewsQuery
 
 STALE_AFTER = timedelta(minutes=15)
 TOP_COMPANY_COUNT = 50
-SORT_KEY = TypeAdapter(tuple[AwareDatetime, Annotated[int, Field(ge=0, lt=2**63)]])
+SORT_KEY = TypeAdapter(tuple[AwareDatetime, BigIntegerKey])
 
 
 def list_news(user_id: UUID, query: NewsQuery) -> NewsPage:

@@ -7,7 +7,6 @@ from uuid import UUID
 from sqlalchemy import Date, Numeric, Text, bindparam, cast, exists, func, or_, select, union
 from sqlalchemy.orm import aliased
 
-from fourscore.companies.market_models import FeedState
 from fourscore.companies.models import Company, CorporateAction, CorporateActionType, Price
 from fourscore.core.context import get_now
 from fourscore.core.database import db
@@ -25,7 +24,6 @@ QTY_STEP = Decimal(10) ** -QTY_DECIMAL_PLACES
 
 _AppliedEntry = aliased(PracticeEntry)
 _PRICE_SESSION = cast(func.timezone(EXCHANGE_TIME_ZONE.key, Company.updated_at), Date)
-_FEED_AS_OF = select(FeedState.as_of).scalar_subquery()
 _ENTITLED_QTY = func.sum(PracticeEntry.qty_change)
 
 # An action is due once the company's price has reached the ex-date. The entitled shares are those
@@ -60,11 +58,10 @@ _NEXT_DUE_ACTION = (
     .limit(1)
 )
 
-_DELISTING_DATE = func.coalesce(CorporateAction.ex_date, Company.delisted_on)
 _DELISTED_POSITIONS = (
     select(
         PracticePosition.company_id,
-        _DELISTING_DATE,
+        Company.delisted_on,
         func.coalesce(CorporateAction.cash_per_share, Company.last_price),
     )
     .join(Company, Company.id == PracticePosition.company_id)
@@ -73,7 +70,7 @@ _DELISTED_POSITIONS = (
         (CorporateAction.company_id == Company.id)
         & (CorporateAction.type == CorporateActionType.DELISTING),
     )
-    .where(_DELISTING_DATE <= _FEED_AS_OF)
+    .where(Company.delisted_on.is_not(None))
 )
 _USER_DELISTED_POSITIONS = _DELISTED_POSITIONS.where(
     PracticePosition.user_id == bindparam("user_id")

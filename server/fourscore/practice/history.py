@@ -3,10 +3,9 @@
 import math
 from collections import defaultdict, deque
 from datetime import date
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import ARRAY, Date, any_, literal, select, tuple_
 
 from fourscore.companies.lookup import get_feed_as_of
@@ -14,7 +13,7 @@ from fourscore.companies.models import Price
 from fourscore.companies.schemas import CompanySummary
 from fourscore.core.database import db
 from fourscore.core.market_calendar import list_sessions
-from fourscore.core.paging import PageQuery, decode_cursor, split_page
+from fourscore.core.paging import BigIntegerKey, PageQuery, decode_cursor, split_page
 from fourscore.practice.corporate_actions import settle_if_due
 from fourscore.practice.models import STARTING_CASH, PracticeEntry
 from fourscore.practice.schemas import (
@@ -25,9 +24,7 @@ from fourscore.practice.schemas import (
 )
 
 MAX_VALUE_POINT_COUNT = 120
-ENTRY_CURSOR: TypeAdapter[tuple[date, int]] = TypeAdapter(
-    tuple[date, Annotated[int, Field(ge=0, lt=2**63)]]
-)
+ENTRY_CURSOR: TypeAdapter[tuple[date, int]] = TypeAdapter(tuple[date, BigIntegerKey])
 
 
 def list_entries(user_id: UUID, query: PageQuery) -> PracticeEntryPage:

@@ -65,7 +65,8 @@ class PracticeEntry(Base):
             "session",
             "kind",
             unique=True,
-            postgresql_where="idempotency_key IS NULL",
+            # A delisting closes the position, so it recurs only for shares that a late split adds.
+            postgresql_where="idempotency_key IS NULL AND kind <> 'delisting'",
         ),
     )
 

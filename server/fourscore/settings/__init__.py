@@ -24,7 +24,8 @@ class Settings(BaseSettings):
     sign_in_limit_per_email: str = "5 per hour"
     sign_in_limit_per_ip: str = "60 per hour"
 
-    mail: MailSettings = Field(default_factory=MailSettings)
+    # Not `mail`: pydantic-settings would parse the MAIL variable of a login shell into it.
+    smtp: MailSettings = Field(default_factory=MailSettings)
     news: NewsSettings = Field(default_factory=NewsSettings)
     billing: BillingSettings = Field(default_factory=BillingSettings)
     push: PushSettings = Field(default_factory=PushSettings)

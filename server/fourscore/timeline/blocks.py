@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import delete, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 
@@ -8,11 +7,9 @@ from fourscore.accounts.models import User
 from fourscore.core.context import get_now
 from fourscore.core.database import db
 from fourscore.core.errors import InvalidInputError, NotFoundError
-from fourscore.core.paging import PageQuery, decode_cursor, split_page
+from fourscore.core.paging import TIMESTAMP_AND_UUID_CURSOR, PageQuery, decode_cursor, split_page
 from fourscore.timeline.models import Block
 from fourscore.timeline.schemas import BlockedAuthor, BlockedAuthorPage
-
-SORT_KEY = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 def list_blocked_authors(user_id: UUID, query: PageQuery) -> BlockedAuthorPage:
@@ -25,7 +22,8 @@ def list_blocked_authors(user_id: UUID, query: PageQuery) -> BlockedAuthorPage:
     )
     if query.cursor:
         statement = statement.where(
-            tuple_(Block.created_at, Block.author_id) < decode_cursor(query.cursor, SORT_KEY)
+            tuple_(Block.created_at, Block.author_id)
+            < decode_cursor(query.cursor, TIMESTAMP_AND_UUID_CURSOR)
         )
     rows, next_cursor = split_page(
         db.session.execute(statement).all(),

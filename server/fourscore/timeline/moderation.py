@@ -9,11 +9,11 @@ from fourscore.core.context import get_now
 from fourscore.core.database import db
 from fourscore.core.errors import ForbiddenError
 from fourscore.core.live import publish_change
-from fourscore.core.paging import PageQuery, decode_cursor, split_page
+from fourscore.core.paging import BIG_INTEGER_CURSOR, PageQuery, decode_cursor, split_page
 from fourscore.core.rate_limits import limit_by_key
 from fourscore.timeline.errors import AlreadyReviewedError
 from fourscore.timeline.models import Post, PostStatus, Report, ReportReason, ReportStatus
-from fourscore.timeline.posts import SEQUENCE_NUMBER, build_content, lock_post, lock_readable_post
+from fourscore.timeline.posts import build_content, lock_post, lock_readable_post
 from fourscore.timeline.schemas import ReportedPost, ReportedPostPage, ReportReasonCount
 
 AUTO_HIDE_REPORT_COUNT = 3
@@ -47,7 +47,7 @@ def list_reported_posts(query: PageQuery) -> ReportedPostPage:
     statement = select(Post).where(Post.needs_review).order_by(Post.sequence_number)
     if query.cursor:
         statement = statement.where(
-            Post.sequence_number > decode_cursor(query.cursor, SEQUENCE_NUMBER)
+            Post.sequence_number > decode_cursor(query.cursor, BIG_INTEGER_CURSOR)
         )
     rows = db.session.scalars(statement.limit(query.limit + 1)).all()
     posts, next_cursor = split_page(rows, query.limit, lambda post: post.sequence_number)

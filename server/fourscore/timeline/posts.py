@@ -1,7 +1,5 @@
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter
 from sqlalchemy import ColumnElement, Select, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -13,21 +11,20 @@ from fourscore.core.context import get_now
 from fourscore.core.database import db
 from fourscore.core.errors import ForbiddenError
 from fourscore.core.live import publish_change
-from fourscore.core.paging import PageQuery, decode_cursor, split_page
+from fourscore.core.paging import BIG_INTEGER_CURSOR, PageQuery, decode_cursor, split_page
 from fourscore.core.rate_limits import limit_by_key
 from fourscore.timeline.errors import PostNotFoundError
 from fourscore.timeline.models import Block, Like, Post, PostStatus, Report
 from fourscore.timeline.schemas import PostContent, PostItem, PostPage, PostRequest
 
 POST_RATE_LIMIT = "10 per 10 minutes"
-SEQUENCE_NUMBER: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, lt=2**63)])
 
 
 def list_posts(user_id: UUID, query: PageQuery) -> PostPage:
     statement = _select_items(user_id).order_by(Post.sequence_number.desc()).limit(query.limit + 1)
     if query.cursor:
         statement = statement.where(
-            Post.sequence_number < decode_cursor(query.cursor, SEQUENCE_NUMBER)
+            Post.sequence_number < decode_cursor(query.cursor, BIG_INTEGER_CURSOR)
         )
     rows, next_cursor = split_page(
         db.session.execute(statement).all(), query.limit, lambda row: row.Post.sequence_number

@@ -6,7 +6,7 @@ from pydantic import BaseModel, Field
 
 from fourscore.companies.schemas import CompanySummary
 from fourscore.core.paging import Page
-from fourscore.core.schemas import NO_NUL, RequestSchema, ResponseSchema
+from fourscore.core.schemas import NO_NUL, IdempotencyKey, RequestSchema, ResponseSchema
 from fourscore.timeline.models import MAX_POST_LENGTH, PostStatus, ReportReason
 
 
@@ -16,7 +16,7 @@ class PostRequest(RequestSchema):
 
 
 class PostHeaders(BaseModel):
-    idempotency_key: str | None = Field(default=None, pattern=r"^[A-Za-z0-9_-]{8,64}$")
+    idempotency_key: IdempotencyKey | None = None
 
 
 class PostContent(ResponseSchema):

@@ -66,7 +66,7 @@ def upgrade() -> None:
         "practice_entries",
         ["user_id", "company_id", "session", "kind"],
         unique=True,
-        postgresql_where="idempotency_key IS NULL",
+        postgresql_where="idempotency_key IS NULL AND kind <> 'delisting'",
     )
     op.create_index(
         "ix_practice_entries_history",

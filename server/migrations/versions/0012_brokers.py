@@ -55,6 +55,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("encrypted_tokens", sa.Text(), nullable=True),
+        sa.Column("replaced_tokens", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(status = 'revoked') = (encrypted_tokens IS NULL)",

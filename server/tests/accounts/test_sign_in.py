@@ -111,7 +111,7 @@ def test_malformed_email_is_refused(anonymous_client, email):
 
 def test_unreachable_mail_server_names_its_variable(anonymous_client, config, monkeypatch):
     unused_port = config.control_port
-    monkeypatch.setattr(get_settings().mail, "port", unused_port)
+    monkeypatch.setattr(get_settings().smtp, "port", unused_port)
 
     response = anonymous_client.post("/auth/code", json={"email": EMAIL})
 

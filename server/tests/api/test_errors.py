@@ -22,3 +22,7 @@ def test_page_size_over_100_is_refused(client):
 
 def test_malformed_cursor_is_refused(client):
     assert client.get("/practice/history?cursor=nonsense").status_code == 422
+
+
+def test_deeply_nested_json_is_refused(anonymous_client):
+    assert anonymous_client.post("/auth/code", data="[" * 60_000).json["code"] == "bad_request"

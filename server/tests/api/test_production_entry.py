@@ -12,27 +12,37 @@ def read_example_environment():
     return {name: value.strip("'") for name, value in pairs}
 
 
-def import_production_entry(environment):
-    script = "import sys, fourscore.production; sys.exit('dev' in sys.modules)"
+def run_python(arguments, environment):
     return subprocess.run(
-        [sys.executable, "-c", script], env=environment, capture_output=True, text=True, check=False
+        [sys.executable, *arguments],
+        cwd=SERVER_DIRECTORY,
+        env=environment,
+        capture_output=True,
+        text=True,
+        timeout=120,
+        check=False,
     )
 
 
 @pytest.fixture
-def environment():
-    secrets = ("SECRET_KEY", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY")
-    return read_example_environment() | dict.fromkeys(secrets, "s" * 32)
+def environment(tmp_path):
+    secret_names = ("SECRET_KEY", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY")
+    login_variables = {"HOME": str(tmp_path), "MAIL": "/var/mail/fourscore"}
+    return read_example_environment() | dict.fromkeys(secret_names, "s" * 32) | login_variables
 
 
 def test_entry_starts_from_the_example_configuration_without_dev(environment):
-    result = import_production_entry(environment)
+    script = "import sys, fourscore.production; sys.exit('dev' in sys.modules)"
+
+    result = run_python(["-c", script], environment)
 
     assert result.returncode == 0, result.stderr
 
 
-def test_entry_refuses_to_start_without_its_secret_key(environment):
-    result = import_production_entry(environment | {"SECRET_KEY": ""})
+def test_gunicorn_refuses_to_start_without_the_secret_key(environment):
+    arguments = ["-m", "gunicorn", "--bind", "127.0.0.1:0", "fourscore.production:app"]
 
-    assert result.returncode == 1
+    result = run_python(arguments, environment | {"SECRET_KEY": ""})
+
+    assert result.returncode != 0
     assert "secret_key" in result.stderr

@@ -175,3 +175,12 @@ def test_another_user_cannot_order_on_the_connection(subscriber_client, connecti
 @pytest.mark.parametrize("path", ["/connections", "/orders"])
 def test_another_user_lists_nothing(subscriber_client, order, path):
     assert subscriber_client.get(path).json["items"] == []
+
+
+def test_account_deletion_revokes_the_tokens_of_an_earlier_link(client, connection, broker):
+    link_broker(client)
+
+    client.delete("/me")
+    send_due_revocations()
+
+    assert broker.store.state.grants == []

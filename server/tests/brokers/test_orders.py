@@ -163,3 +163,17 @@ def test_history_query_count_is_fixed(client, connection, order):
         client.get("/orders")
 
     assert len(statements) == 2
+
+
+def test_cancel_during_submission_is_sent_once_the_broker_accepts(
+    app, user, client, connection, broker
+):
+    other_client = create_client(app, user)
+
+    def cancel_pending_order():
+        [pending_order] = other_client.get("/orders").json["items"]
+        other_client.post(f"/orders/{pending_order['id']}/cancel")
+
+    broker.faults.before_accept = lambda: run_concurrently([cancel_pending_order])
+
+    assert post_order(client, connection).json["state"] == "cancelled"

@@ -44,6 +44,15 @@ def test_update_is_retried_while_the_feed_is_late(steps, clock):
     assert steps.import_feed.call_count == 2
 
 
+def test_retry_without_new_files_recomputes_nothing(steps):
+    market.run_daily_update()
+    steps.import_feed.return_value = 0
+
+    market.run_daily_update()
+
+    assert steps.update_scores.call_count == 1
+
+
 def test_update_stays_due_after_a_step_fails(steps):
     steps.update_scores.side_effect = MemoryError
 

@@ -35,6 +35,10 @@ def test_title_is_plain_text(title, expected_title):
     assert parse_item(title=title)[0].title == expected_title
 
 
+def test_title_with_an_unknown_marked_section_is_kept():
+    assert parse_item(title="a &lt;![x] b")[0].title == "a <![x] b"
+
+
 @pytest.mark.parametrize(
     "date", ["", "soon", "Thu, 01 Jan 1970 00:00:00 GMT", "Wed, 09 Dec 2026 10:00:00 GMT"]
 )

@@ -40,6 +40,8 @@ def advance_session(company, close):
 def add_action(company, ex_date, action_type, value):
     column_name = "split_ratio" if action_type == "split" else "cash_per_share"
     values = {column_name: Decimal(value)}
+    if action_type == "delisting":
+        company.delisted_on = ex_date
     db.session.add(
         CorporateAction(company_id=company.id, ex_date=ex_date, type=action_type, **values)
     )

@@ -118,6 +118,17 @@ def test_delisting_without_a_value_pays_the_last_price(holder, company):
     assert get_holdings(holder) == ("99000.00", {})
 
 
+def test_split_delivered_after_the_delisting_pays_the_added_shares(holder, company):
+    split_date = advance_session(company, 300)
+    add_action(company, advance_session(company, 300), "delisting", 300)
+    apply_corporate_actions()
+
+    add_action(company, split_date, "split", 3)
+    apply_corporate_actions()
+
+    assert get_holdings(holder) == ("100000.00", {})
+
+
 QTY = st.decimals(min_value="0.0001", max_value=400, places=4).map(str)
 STEP = st.one_of(
     st.tuples(st.sampled_from(["buy", "sell"]), QTY),
@@ -137,11 +148,9 @@ def test_cash_and_positions_reconcile_with_the_history(client, steps):
 
     for kind, value in steps:
         if kind in ("buy", "sell"):
-            post_trade(client, kind, value, company.ticker)
-        else:
+            assert post_trade(client, kind, value, company.ticker).status_code in (201, 409)
+        elif kind != "delisting" or company.delisted_on is None:
             add_action(company, advance_session(company, "123.45"), kind, value)
-        if kind == "delisting":
-            break
     apply_corporate_actions()
 
     cash, qty_by_ticker = get_holdings(client)

@@ -62,7 +62,9 @@ def test_partial_sell_keeps_the_average_cost(client, company):
     assert (position["averageCost"], position["gain"]) == ("200.00", "750.00")
 
 
-@pytest.mark.parametrize("qty", ["0", "-1", "1.00001", "NaN", "1e99", "ten", 1.5])
+@pytest.mark.parametrize(
+    "qty", ["0", "-1", "1.00001", "NaN", "1e2", "1_0", "ten", 1.5, "1." + "0" * 30]
+)
 def test_invalid_qty_is_refused(client, qty):
     response = post_trade(client, "buy", qty)
 
