@@ -3,7 +3,8 @@
 from datetime import date
 from typing import Any, NamedTuple
 
-from sqlalchemy import Row, bindparam, func, or_, select
+from sqlalchemy import Row, bindparam, or_, select, true
+from sqlalchemy.orm import aliased
 
 from fourscore.companies.research_models import AnalystAction, AnalystActionType
 from fourscore.companies.share_basis import ShareBasis
@@ -24,12 +25,6 @@ class AdjustedAction(NamedTuple):
     is_adjusted: bool
 
 
-def _select_preceding_value(column: Any) -> Any:
-    """Select `column` from the same firm's preceding action that has a target."""
-    partition = AnalystAction.firm, AnalystAction.target_price.is_(None)
-    return func.lag(column).over(partition_by=partition, order_by=AnalystAction.date)
-
-
 _ACTIONS = (
     select(
         AnalystAction.date,
@@ -39,13 +34,29 @@ _ACTIONS = (
         AnalystAction.previous_rating,
         AnalystAction.target_price,
         AnalystAction.previous_target_price,
-        _select_preceding_value(AnalystAction.date).label("preceding_date"),
-        _select_preceding_value(AnalystAction.target_price).label("preceding_target"),
     )
     .where(AnalystAction.company_id == bindparam("company_id"))
-    .subquery()
+    .order_by(AnalystAction.date.desc(), AnalystAction.firm)
 )
-_STATEMENT = select(_ACTIONS).order_by(_ACTIONS.c.date.desc(), _ACTIONS.c.firm)
+_EarlierAction = aliased(AnalystAction)
+# The same firm's preceding target. Only an action after an ex-date can need it.
+_PRECEDING_TARGET = (
+    select(_EarlierAction.date, _EarlierAction.target_price)
+    .where(
+        AnalystAction.date >= bindparam("first_ex_date"),
+        AnalystAction.previous_target_price.is_not(None),
+        _EarlierAction.company_id == AnalystAction.company_id,
+        _EarlierAction.firm == AnalystAction.firm,
+        _EarlierAction.date < AnalystAction.date,
+        _EarlierAction.target_price.is_not(None),
+    )
+    .order_by(_EarlierAction.date.desc())
+    .limit(1)
+    .lateral()
+)
+_STATEMENT = _ACTIONS.add_columns(*_PRECEDING_TARGET.c).outerjoin_from(
+    AnalystAction, _PRECEDING_TARGET, true()
+)
 
 
 def load_actions(
@@ -60,15 +71,16 @@ def load_actions(
     """Return the actions from `start` on that sort after `after_key`, newest first."""
     statement = _STATEMENT.limit(limit)
     if start:
-        statement = statement.where(_ACTIONS.c.date >= start)
+        statement = statement.where(AnalystAction.date >= start)
     if action_type:
-        statement = statement.where(_ACTIONS.c.action == action_type)
+        statement = statement.where(AnalystAction.action == action_type)
     if after_key:
         day, firm = after_key
         statement = statement.where(
-            _ACTIONS.c.date <= day, or_(_ACTIONS.c.date < day, _ACTIONS.c.firm > firm)
+            AnalystAction.date <= day, or_(AnalystAction.date < day, AnalystAction.firm > firm)
         )
-    rows = db.session.connection().execute(statement, {"company_id": company_id}).all()
+    parameters = {"company_id": company_id, "first_ex_date": min(basis.ex_dates, default=date.max)}
+    rows = db.session.connection().execute(statement, parameters).all()
     return [_adjust_action(row, basis) for row in rows]
 
 

@@ -40,9 +40,13 @@ _BUY, _HOLD, _SELL = (
     func.coalesce(getattr(AnalystConsensus, f"{name}_count"), 0).label(name)
     for name in ("buy", "hold", "sell")
 )
+_HAS_RATINGS = _IS_COMPANY & (_BUY + _HOLD + _SELL > 0)
+_LAST_RATING_DATE = (
+    select(func.max(AnalystConsensus.date)).where(_HAS_RATINGS).correlate(None).scalar_subquery()
+)
 _MONTH_END_DATES = (
     select(func.max(AnalystConsensus.date))
-    .where(_IS_COMPANY, _BUY + _HOLD + _SELL > 0)
+    .where(_HAS_RATINGS, AnalystConsensus.date > _LAST_RATING_DATE - 31 * RATING_MONTH_COUNT)
     .group_by(func.date_trunc("month", AnalystConsensus.date))
     .order_by(func.max(AnalystConsensus.date).desc())
     .limit(RATING_MONTH_COUNT)

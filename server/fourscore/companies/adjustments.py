@@ -19,10 +19,15 @@ ACTION_SCHEMA = {
 
 def select_adjustment_actions() -> Select[*tuple[Any, ...]]:
     """Select the splits and spin-offs, with the columns of ACTION_SCHEMA."""
+    return select_actions().where(IS_ADJUSTMENT)
+
+
+def select_actions() -> Select[*tuple[Any, ...]]:
+    """Select the actions of every type, with the columns of ACTION_SCHEMA."""
     return select(
         CorporateAction.company_id,
         CorporateAction.ex_date,
         cast(CorporateAction.type, Text),
         cast(CorporateAction.split_ratio, Double),
         cast(CorporateAction.cash_per_share, Double),
-    ).where(IS_ADJUSTMENT)
+    )

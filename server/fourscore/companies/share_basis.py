@@ -57,7 +57,11 @@ class ShareBasis:
         """Restate EPS for the splits after `basis_date`. A spin-off keeps the share count."""
         if eps is None:
             return None
-        return round(eps / self.share_factors[bisect_right(self.ex_dates, basis_date)], 6)
+        return round(eps / self.get_share_factor(basis_date), 6)
+
+    def get_share_factor(self, basis_date: date) -> float:
+        """Return the product of the split ratios after `basis_date`."""
+        return self.share_factors[bisect_right(self.ex_dates, basis_date)]
 
 
 def load_share_basis(company: Company) -> ShareBasis:

@@ -18,22 +18,27 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from fourscore.companies.adjustments import ACTION_SCHEMA, IS_ADJUSTMENT, select_adjustment_actions
-from fourscore.companies.models import Company, CorporateAction, Price, Quote
+from fourscore.companies.models import Company, CorporateAction, CorporateActionType, Price, Quote
 from fourscore.companies.research_models import Fundamentals
 from fourscore.core.database import db
 from fourscore.core.frames import read_frame
 from fourscore.core.market_calendar import EXCHANGE_TIME_ZONE, get_session_close
 from fourscore.feed.bulk_writes import update_rows
-from fourscore.quant.filings import MAX_FILING_AGE
-from fourscore.quant.returns import add_adjustment_factor, adjust_prices, compute_adjustments
+from fourscore.quant.filings import MAX_FILING_AGE, add_restatement_factors
+from fourscore.quant.metrics import SESSIONS_PER_YEAR
+from fourscore.quant.returns import adjust_prices, compute_adjustments
 
-SESSIONS_PER_YEAR = 252
+SPARKLINE_DECIMALS = 4
 SPARKLINE_SESSION_COUNT = 22
 UTC_TIME = pl.Datetime(time_zone="UTC")
 
 
+def build_company_condition(company_ids: Collection[int]) -> ColumnElement[bool]:
+    return Company.id == any_(literal(list(company_ids), ARRAY(Integer)))
+
+
 def update_latest_prices(company_ids: Collection[int]) -> None:
-    is_selected = Company.id == any_(literal(list(company_ids), ARRAY(Integer)))
+    is_selected = build_company_condition(company_ids)
     prices = _add_quotes(_load_recent_prices(is_selected), _load_quotes(is_selected))
     actions = read_frame(
         select_adjustment_actions().join(Company).where(is_selected), ACTION_SCHEMA
@@ -66,7 +71,7 @@ def _summarize_prices(adjusted_prices: pl.DataFrame) -> pl.DataFrame:
         previous_close=close.shift().last(),
         year_low=pl.min_horizontal("low", close).tail(SESSIONS_PER_YEAR).min(),
         year_high=pl.max_horizontal("high", close).tail(SESSIONS_PER_YEAR).max(),
-        sparkline=close.tail(SPARKLINE_SESSION_COUNT).round(4).cast(pl.String),
+        sparkline=close.tail(SPARKLINE_SESSION_COUNT).round(SPARKLINE_DECIMALS).cast(pl.String),
     )
     # COPY takes an array as the text {1,2,3}.
     return summaries.with_columns(sparkline="{" + pl.col("sparkline").list.join(",") + "}")
@@ -91,16 +96,16 @@ def _add_quotes(prices: pl.DataFrame, quotes: pl.DataFrame) -> pl.DataFrame:
 
 
 def _restate_filings(filings: pl.DataFrame, adjustments: pl.DataFrame) -> pl.DataFrame:
-    """Restate the share count for later splits, and the income for later spin-offs."""
-    share_counts = add_adjustment_factor(
-        filings.drop_nulls("shares").unique("company_id", keep="last").rename({"filed_on": "date"}),
-        adjustments,
-    ).select("company_id", share_count=pl.col("shares") * pl.col("share_factor"))
-    spinoff_factor = pl.col("adjustment_factor") * pl.col("share_factor")
-    incomes = add_adjustment_factor(
-        filings.unique("company_id", keep="last").with_columns(date="period_end"), adjustments
-    ).select("company_id", "period_end", net_income=pl.col("net_income") * spinoff_factor)
-    return incomes.join(share_counts, on="company_id", how="left")
+    """Return each company's newest income and share count, restated for later adjustments."""
+    return (
+        add_restatement_factors(filings, adjustments)
+        .group_by("company_id")
+        .agg(
+            pl.col("period_end").last(),
+            net_income=(pl.col("net_income") * pl.col("flow_factor")).last(),
+            share_count=(pl.col("shares") * pl.col("share_factor")).drop_nulls().last(),
+        )
+    )
 
 
 def _load_recent_prices(is_selected: ColumnElement[bool]) -> pl.DataFrame:
@@ -144,20 +149,28 @@ def _load_quotes(is_selected: ColumnElement[bool]) -> pl.DataFrame:
 
 
 def _load_filings(is_selected: ColumnElement[bool]) -> pl.DataFrame:
-    """Return each company's newest filing with a share count and its newest one without."""
-    group = Fundamentals.company_id, Fundamentals.shares_outstanding.is_(None)
-    statement = (
+    """Return each company's newest filing with a share count and its newest one without.
+
+    A company with a spin-off gets all of its filings, because restating one needs the earlier.
+    """
+    filings = (
         select(
             Fundamentals.company_id,
             Fundamentals.period_end,
             Fundamentals.filed_on,
             Fundamentals.shares_outstanding,
             Fundamentals.net_income_ttm,
+            Fundamentals.revenue_ttm,
         )
         .join(Company)
         .where(is_selected)
-        .ext(distinct_on(*group))
-        .order_by(*group, Fundamentals.period_end.desc())
+    )
+    group = Fundamentals.company_id, Fundamentals.shares_outstanding.is_(None)
+    newest = filings.ext(distinct_on(*group)).order_by(*group, Fundamentals.period_end.desc())
+    has_spinoff = Company.id.in_(
+        select(CorporateAction.company_id).where(
+            CorporateAction.type == CorporateActionType.SPINOFF
+        )
     )
     schema = {
         "company_id": pl.Int32,
@@ -165,5 +178,6 @@ def _load_filings(is_selected: ColumnElement[bool]) -> pl.DataFrame:
         "filed_on": pl.Date,
         "shares": pl.Float64,
         "net_income": pl.Float64,
+        "revenue_ttm": pl.Float64,
     }
-    return read_frame(statement, schema).sort("period_end")
+    return read_frame(select(newest.union(filings.where(has_spinoff)).subquery()), schema)

@@ -3,13 +3,13 @@
 from datetime import date
 
 import polars as pl
-from sqlalchemy import select, update
+from sqlalchemy import exists, select, update
 
-from fourscore.companies.models import Company, TickerChange
+from fourscore.companies.models import Company, Price, TickerChange
 from fourscore.companies.search_terms import build_search_terms
 from fourscore.core.database import db
 from fourscore.feed.bulk_writes import upsert_rows
-from fourscore.feed.parsing import ROW_NUMBER
+from fourscore.feed.parsing import ROW_NUMBER, reject_rows
 
 
 def load_company_ids() -> dict[str, int]:
@@ -53,3 +53,42 @@ def rename_companies(changes: pl.DataFrame, feed_tickers: set[str], stored_as_of
             update(Company).where(Company.ticker == old_ticker).values(ticker=new_ticker)
         )
         stored_tickers = stored_tickers - {old_ticker} | {new_ticker}
+
+
+def reject_late_changes(
+    path: str, changes: pl.DataFrame, previous_ids: dict[str, int], company_ids: dict[str, int]
+) -> None:
+    """Refuse a change whose two tickers an earlier import stored as two companies.
+
+    The old one would stay listed at a frozen price. Call it after storing the prices: an old
+    ticker that has traded since the change belongs to another company.
+    """
+    unchanged_tickers = [ticker for ticker, _ in previous_ids.items() & company_ids.items()]
+    candidates = changes.filter(
+        pl.col("old_ticker").is_in(unchanged_tickers),
+        pl.col("new_ticker").is_in(unchanged_tickers),
+        pl.col("old_ticker") != pl.col("new_ticker"),
+    )
+    is_abandoned = [
+        _is_abandoned(company_ids[old_ticker], changed_on)
+        for old_ticker, changed_on in candidates.select("old_ticker", "date").rows()
+    ]
+    reject_rows(
+        candidates.filter(pl.Series(is_abandoned, dtype=pl.Boolean)),
+        path,
+        "new_ticker",
+        "a ticker that no earlier import stored as another company "
+        "(to keep both companies, set delisted_on for old_ticker)",
+    )
+
+
+def _is_abandoned(company_id: int, changed_on: date) -> bool:
+    """Report whether the company is listed and its prices end before `changed_on`."""
+    has_price = exists().where(Price.company_id == company_id)
+    statement = select(Company.id).where(
+        Company.id == company_id,
+        Company.delisted_on.is_(None),
+        has_price,
+        ~has_price.where(Price.date >= changed_on),
+    )
+    return db.session.scalar(statement) is not None

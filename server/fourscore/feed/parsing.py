@@ -7,8 +7,9 @@ from io import BytesIO, TextIOWrapper
 
 import polars as pl
 
+from fourscore.core.market_calendar import add_sessions, list_sessions
 from fourscore.feed.errors import InvalidFeedError
-from fourscore.feed.tables import FeedTable, RowConstraint
+from fourscore.feed.tables import DateLimit, FeedTable, RowConstraint
 
 ROW_NUMBER = "row_number"
 MAX_QUOTED_LENGTH = 80
@@ -48,10 +49,23 @@ def _list_constraints(table: FeedTable, as_of: date) -> list[RowConstraint]:
         *table.constraints,
         RowConstraint(table.key[-1], f"a unique key ({', '.join(table.key)})", is_first_with_key),
     ]
-    if column := table.observed_date_column:
-        description = f"a date up to the manifest's asOf ({as_of})"
-        constraints.append(RowConstraint(column, description, pl.col(column) <= as_of))
+    if table.date_limit:
+        constraints.append(_build_date_constraint(table.date_limit, as_of))
+    if column := table.session_column:
+        sessions = list_sessions(date.min, date.max)
+        description = f"an NYSE session from {sessions[0]} on"
+        constraints.append(RowConstraint(column, description, pl.col(column).is_in(sessions)))
     return constraints
+
+
+def _build_date_constraint(limit: DateLimit, as_of: date) -> RowConstraint:
+    last_date, name = as_of, "the manifest's asOf"
+    if limit.allows_next_session:
+        last_date, name = add_sessions(as_of, 1), f"the session after {name}"
+    is_satisfied = pl.col(limit.column) <= last_date
+    if limit.condition is not None:
+        is_satisfied |= ~limit.condition
+    return RowConstraint(limit.column, f"a date up to {name} ({last_date})", is_satisfied)
 
 
 def _read_cells(content: bytes, path: str, table: FeedTable) -> pl.DataFrame:
@@ -67,7 +81,8 @@ def _read_cells(content: bytes, path: str, table: FeedTable) -> pl.DataFrame:
     if cells.width != len(header):
         raise InvalidFeedError(path, "expected LF or CRLF line endings", header_row_number)
     # Polars pads a short row with nulls, so only a null in the last column can hide one.
-    if cells.to_series(-1).has_nulls():
+    # It also ignores an empty extra field at the very end of the file.
+    if cells.to_series(-1).has_nulls() or content.endswith(b","):
         _check_field_counts(content, path, header)
     return (
         cells.select(

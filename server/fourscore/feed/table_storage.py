@@ -16,6 +16,7 @@ from fourscore.companies.research_models import (
 from fourscore.core.context import get_now
 from fourscore.core.database import Base
 from fourscore.feed.bulk_writes import upsert_rows
+from fourscore.feed.corporate_actions import delete_replaced_delistings
 from fourscore.feed.manifest import ManifestFile
 from fourscore.feed.parsing import ROW_NUMBER, reject_rows
 
@@ -48,6 +49,8 @@ def store_rows(
         rows = rows.drop(column)
     if file.table == "earnings":
         rows = rows.with_columns(eps_basis_date=as_of)
+    if file.table == "corporate_actions":
+        delete_replaced_delistings(rows)
     if file.table == "quotes":
         # A quote from the future would hide every close until its time.
         future_rows = rows.filter(pl.col("quoted_at") > get_now() + MAX_QUOTE_CLOCK_SKEW)

@@ -33,12 +33,24 @@ class RowConstraint:
 
 
 @dataclass(frozen=True)
+class DateLimit:
+    """Bounds a date column by asOf, because a row with a mistyped year would stay the latest."""
+
+    column: str
+    # True for what can be known between asOf's close and the publication of the feed.
+    allows_next_session: bool = False
+    # The rows that the limit applies to, by default all.
+    condition: pl.Expr | None = None
+
+
+@dataclass(frozen=True)
 class FeedTable:
     key: tuple[str, ...]
     columns: dict[str, ColumnType]
     constraints: tuple[RowConstraint, ...] = ()
-    # The column that cannot be later than the manifest's asOf.
-    observed_date_column: str | None = None
+    date_limit: DateLimit | None = None
+    # The date column whose values must be exchange sessions.
+    session_column: str | None = None
 
 
 def _require_not_below(column: str, lower_column: str) -> RowConstraint:
@@ -68,6 +80,7 @@ TABLES = {
             "description": make_optional(define_text(10_000)),
             "delisted_on": make_optional(DATE),
         },
+        date_limit=DateLimit("delisted_on", allows_next_session=True),
     ),
     "prices": FeedTable(
         key=("ticker", "date"),
@@ -81,7 +94,8 @@ TABLES = {
             "volume": make_optional(define_count(MAX_AMOUNT)),
         },
         constraints=(_require_not_below("high", "low"),),
-        observed_date_column="date",
+        date_limit=DateLimit("date"),
+        session_column="date",
     ),
     "corporate_actions": FeedTable(
         key=("ticker", "ex_date", "type"),
@@ -104,6 +118,9 @@ TABLES = {
                 pl.col("cash_per_share").is_null() == _IS_SPLIT,
             ),
         ),
+        date_limit=DateLimit(
+            "ex_date", allows_next_session=True, condition=pl.col("type") == "delisting"
+        ),
     ),
     "index_members": FeedTable(
         key=("ticker", "start_date"),
@@ -113,7 +130,7 @@ TABLES = {
     "benchmark": FeedTable(
         key=("date",),
         columns={"date": DATE, "total_return_level": POSITIVE_NUMBER},
-        observed_date_column="date",
+        date_limit=DateLimit("date"),
     ),
     "fundamentals": FeedTable(
         key=("ticker", "period_end"),
@@ -134,6 +151,7 @@ TABLES = {
             "shares_outstanding": make_optional(define_number(1, MAX_AMOUNT)),
         },
         constraints=(_require_not_below("filed_on", "period_end"),),
+        date_limit=DateLimit("filed_on", allows_next_session=True),
     ),
     "earnings": FeedTable(
         key=("ticker", "period_end"),
@@ -161,6 +179,7 @@ TABLES = {
             "sell_count": _OPTIONAL_ANALYST_COUNT,
         },
         constraints=(_require_not_below("target_high", "target_low"),),
+        date_limit=DateLimit("date", allows_next_session=True),
     ),
     "analyst_actions": FeedTable(
         key=("ticker", "date", "firm"),
@@ -174,10 +193,12 @@ TABLES = {
             "target_price": _OPTIONAL_PRICE,
             "previous_target_price": _OPTIONAL_PRICE,
         },
+        date_limit=DateLimit("date", allows_next_session=True),
     ),
     "fx_rates": FeedTable(
         key=("currency", "date"),
         columns={"currency": CURRENCY, "date": DATE, "units_per_usd": POSITIVE_NUMBER},
+        date_limit=DateLimit("date", allows_next_session=True),
     ),
     "quotes": FeedTable(
         key=("ticker",),

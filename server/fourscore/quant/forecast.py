@@ -125,7 +125,7 @@ class _Fold:
 
 
 def _split_folds(session_indices: IndexArray) -> list[_Fold]:
-    """Anchor the folds at the first sample, so that appending sessions moves no boundary."""
+    """Anchor the folds at the first sample, so that no boundary depends on later samples."""
     if len(session_indices) == 0:
         return []
     first_start = int(session_indices[0]) + FOLD_SESSIONS + HORIZON_SESSIONS

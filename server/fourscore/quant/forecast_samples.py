@@ -23,6 +23,8 @@ from fourscore.quant.returns import adjust_prices
 HORIZON_SESSIONS = 50
 # Labels of neighboring sessions are almost identical, so denser sampling adds no information.
 SAMPLE_INTERVAL_SESSIONS = 10
+# The range is calibrated on log changes, and a total loss has no logarithm.
+MIN_CHANGE = -0.99
 
 
 @dataclass(frozen=True)
@@ -32,6 +34,8 @@ class PricePanel:
     sessions: pl.Series
     company_ids: pl.Series
     bars: Bars
+    # The cash per share of a delisting, from its ex-date on. NaN elsewhere.
+    delisting_value: FloatArray
 
 
 @dataclass(frozen=True)
@@ -55,7 +59,13 @@ def build_price_panel(prices: pl.DataFrame, actions: pl.DataFrame) -> PricePanel
         field.name: pivot_rows(adjusted, pl.col(field.name), sessions, company_ids)
         for field in fields(Bars)
     }
-    return PricePanel(sessions, company_ids, Bars(**matrices))
+    delistings = actions.rename({"ex_date": "date"}).filter(
+        pl.col("type") == "delisting",
+        pl.col("company_id").is_in(company_ids.to_list()),
+        pl.col("date").is_in(sessions.implode()),
+    )
+    delisting_value = pivot_rows(delistings, pl.col("cash_per_share"), sessions, company_ids)
+    return PricePanel(sessions, company_ids, Bars(**matrices), fill_forward(delisting_value))
 
 
 def build_samples(panel: PricePanel, members: pl.DataFrame) -> Samples:
@@ -63,14 +73,17 @@ def build_samples(panel: PricePanel, members: pl.DataFrame) -> Samples:
 
     `members` has company_id, start_date and end_date. Sampling every company would leak: the feed
     includes companies because they later grew into the index. A company that stops trading inside
-    the horizon is labelled with its last close, so failures stay in the sample.
+    the horizon is labelled with its delisting value, or else its last close.
     """
     session_indices = np.arange(
         LOOKBACK_SESSIONS - 1, len(panel.sessions) - HORIZON_SESSIONS, SAMPLE_INTERVAL_SESSIONS
     )
     features = compute_features(panel.bars, session_indices)
     close = fill_forward(panel.bars.close)
-    changes = close[session_indices + HORIZON_SESSIONS] / close[session_indices] - 1
+    end_indices = session_indices + HORIZON_SESSIONS
+    delisting_value = panel.delisting_value[end_indices]
+    end_value = np.where(np.isnan(delisting_value), close[end_indices], delisting_value)
+    changes = np.maximum(end_value / close[session_indices] - 1, MIN_CHANGE)
     is_member = build_membership(members, panel.sessions, panel.company_ids)[session_indices]
     is_sample = is_member & ~np.isnan(features[..., 0])
     return Samples(

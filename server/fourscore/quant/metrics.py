@@ -58,6 +58,8 @@ def _define_metrics() -> tuple[Metric, ...]:
     free_cash_flow = cash_flow - pl.col("capex_ttm")
     market_value = pl.col("adjusted_close") * pl.col("adjusted_shares")
     enterprise_value = market_value + debt - pl.col("cash")
+    flow_scale = pl.col("flow_scale")
+    operating_yield = _divide(operating_income, enterprise_value) * flow_scale
     net_margin = _divide(earnings, revenue)
     earlier_net_margin = _divide(pl.col("net_income_ttm_1y"), pl.col("revenue_ttm_1y"))
     volatility = pl.col("volatility")
@@ -73,11 +75,11 @@ def _define_metrics() -> tuple[Metric, ...]:
         ("accruals", quality, lower, _divide(earnings - cash_flow, assets)),
         ("debt_to_assets", quality, lower, _divide(debt, assets)),
         ("earnings_variability", quality, lower, pl.col("earnings_variability")),
-        ("earnings_yield", value, higher, _divide(earnings, market_value)),
-        ("free_cash_flow_yield", value, higher, _divide(free_cash_flow, market_value)),
-        ("sales_yield", value, higher, _divide(revenue, market_value)),
+        ("earnings_yield", value, higher, _divide(earnings, market_value) * flow_scale),
+        ("free_cash_flow_yield", value, higher, _divide(free_cash_flow, market_value) * flow_scale),
+        ("sales_yield", value, higher, _divide(revenue, market_value) * flow_scale),
         ("book_yield", value, higher, _divide(equity, market_value)),
-        ("operating_yield", value, higher, _divide(operating_income, enterprise_value)),
+        ("operating_yield", value, higher, operating_yield),
         ("dividend_yield", value, higher, _divide(pl.col("dividends"), pl.col("adjusted_close"))),
         ("revenue_growth_1y", growth, higher, _compute_growth("revenue_ttm", 1)),
         ("revenue_growth_3y", growth, higher, _compute_growth("revenue_ttm", 3)),

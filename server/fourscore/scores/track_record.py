@@ -2,10 +2,10 @@
 
 from typing import Any
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 
 from fourscore.companies.lookup import is_stale
-from fourscore.companies.market_models import FeedState
+from fourscore.companies.market_models import BenchmarkLevel, FeedState
 from fourscore.core.database import db
 from fourscore.core.errors import NotFoundError
 from fourscore.quant.backtest import Backtest, Performance, run_backtest
@@ -23,11 +23,16 @@ class TrackRecordUnavailableError(NotFoundError):
 
 
 def update_track_record() -> None:
-    """Replace the stored report, unless it already covers the feed's last session."""
+    """Replace the stored report, unless it already covers the benchmark's last session."""
     feed_state = db.session.scalar(select(FeedState))
-    if feed_state is None or db.session.get(TrackRecord, feed_state.as_of) is not None:
+    benchmark_end = db.session.scalar(select(func.max(BenchmarkLevel.date)))
+    if feed_state is None or benchmark_end is None:
         return
-    panel = load_member_panel(feed_state.as_of)
+    # After the benchmark's last level, the bands would be compared with a flat index.
+    last_date = min(feed_state.as_of, benchmark_end)
+    if db.session.get(TrackRecord, last_date) is not None:
+        return
+    panel = load_member_panel(last_date)
     backtest = run_backtest(panel, learn_weights(panel)) if panel else None
     if backtest is None:
         return

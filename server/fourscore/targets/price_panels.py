@@ -5,8 +5,8 @@ from datetime import date
 import polars as pl
 from sqlalchemy import select
 
-from fourscore.companies.adjustments import ACTION_SCHEMA, select_adjustment_actions
-from fourscore.companies.models import CorporateAction, Price
+from fourscore.companies.adjustments import ACTION_SCHEMA, select_actions
+from fourscore.companies.models import CorporateAction, CorporateActionType, Price
 from fourscore.core.frames import read_frame
 from fourscore.core.market_calendar import add_sessions
 from fourscore.quant.forecast_samples import PricePanel, build_price_panel
@@ -28,7 +28,8 @@ def load_price_panel(
     )
     if company_ids is not None:
         prices = prices.where(Price.company_id.in_(company_ids))
-    actions = select_adjustment_actions().where(
-        CorporateAction.ex_date.between(first_session, last_session)
+    actions = select_actions().where(
+        CorporateAction.type != CorporateActionType.DIVIDEND,
+        CorporateAction.ex_date.between(first_session, last_session),
     )
     return build_price_panel(read_frame(prices, _PRICE_SCHEMA), read_frame(actions, ACTION_SCHEMA))

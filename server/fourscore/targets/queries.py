@@ -2,6 +2,7 @@
 
 from fourscore.companies.lookup import get_company, get_feed_as_of
 from fourscore.companies.models import Company
+from fourscore.companies.share_basis import load_share_basis
 from fourscore.core.context import get_now
 from fourscore.core.database import db
 from fourscore.core.errors import NotFoundError
@@ -42,19 +43,21 @@ def get_target(ticker: str) -> AvailableTarget | UnavailableTarget:
         )
     sessions = list_sessions(add_sessions(target.date, 1 - len(target.recent_closes)), target.date)
     stale_at = get_session_close(add_sessions(target.date, MAX_TARGET_AGE_SESSIONS + 1))
+    basis = load_share_basis(company)
+    base_price = basis.adjust_price(target.base_price, target.date)
     return AvailableTarget(
         ticker=company.ticker,
         unavailable_reason=None,
         expected_change_pct=target.expected_change_pct,
         horizon_days=HORIZON_SESSIONS,
         lookback_days=LOOKBACK_SESSIONS,
-        base_price=target.base_price,
-        implied_price=_apply_change(target.base_price, target.expected_change_pct),
-        low_price=_apply_change(target.base_price, target.low_change_pct),
-        high_price=_apply_change(target.base_price, target.high_change_pct),
+        base_price=base_price,
+        implied_price=_apply_change(base_price, target.expected_change_pct),
+        low_price=_apply_change(base_price, target.low_change_pct),
+        high_price=_apply_change(base_price, target.high_change_pct),
         target_date=add_sessions(target.date, HORIZON_SESSIONS),
         history=[
-            TargetPricePoint(date=session, close=close)
+            TargetPricePoint(date=session, close=basis.adjust_price(close, target.date))
             for session, close in zip(sessions, target.recent_closes, strict=True)
         ],
         as_of=get_session_close(target.date),

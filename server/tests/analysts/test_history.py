@@ -53,6 +53,15 @@ def test_mean_is_not_estimated_from_two_firms(client, company):
     assert get_history(client)["points"][-1]["targetMean"] is None
 
 
+def test_rating_months_end_a_year_before_the_last_rating(client, company):
+    for day in (date(2023, 5, 31), date(2023, 7, 3), date(2024, 6, 28)):
+        AnalystConsensusFactory(company_id=company.id, date=day)
+
+    months = get_history(client)["ratingMonths"]
+
+    assert [month["date"] for month in months] == ["2023-07-03", "2024-06-28"]
+
+
 def test_rating_month_uses_last_date_with_ratings(client, company):
     no_ratings = {"buy_count": None, "hold_count": None, "sell_count": None}
     AnalystConsensusFactory(company_id=company.id, date=date(2026, 11, 2), buy_count=10)

@@ -79,6 +79,13 @@ def test_eps_is_adjusted_only_for_splits_after_its_basis_date(client, company):
     assert [(item["epsEstimate"], item["epsActual"]) for item in history] == [(2, 2.2), (0.2, 0.22)]
 
 
+def test_beat_of_three_cents_stays_a_beat_after_eps_is_restated_for_a_split(client, company):
+    SplitFactory(company_id=company.id, ex_date=date(2026, 11, 2), split_ratio=10)
+    EarningsFactory(company_id=company.id, eps_estimate=0.2, eps_actual=0.203)
+
+    assert get_earnings(client)["history"][0]["epsOutcome"] == "beat"
+
+
 def test_spinoff_does_not_adjust_eps(client, company):
     SpinoffFactory(company_id=company.id, ex_date=date(2026, 11, 2), cash_per_share=50)
     EarningsFactory(company_id=company.id, eps_basis_date=FRIDAY)

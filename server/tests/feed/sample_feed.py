@@ -1,15 +1,17 @@
 """A small feed on disk that a test edits between imports."""
 
-from datetime import date
+from datetime import date, timedelta
 
 from dev.feed_files import write_file, write_manifest
+from fourscore.core.market_calendar import add_sessions, get_session_close
 from fourscore.feed.service import import_feed
 from fourscore.feed.tables import TABLES
 from tests.support import TEST_SESSION
 
 
 class SampleFeed:
-    def __init__(self, directory):
+    def __init__(self, directory, clock):
+        self.clock = clock
         self.directory = directory
         self.as_of: date = TEST_SESSION
         self.is_simulated = True
@@ -33,6 +35,13 @@ class SampleFeed:
     def write_filing(self, ticker, period_end, filed_on, net_income, share_count):
         row = f"{ticker},{period_end},{filed_on},,,,{net_income},,,,,,,{share_count}"
         self.write_table("fundamentals", row)
+
+    def advance_session(self, **close_by_ticker):
+        """Move asOf and the clock past the next session's close, and add its daily prices file."""
+        self.as_of = add_sessions(self.as_of, 1)
+        self.clock.now = get_session_close(self.as_of) + timedelta(hours=2)
+        rows = (f"{ticker},{self.as_of},,,,{close}," for ticker, close in close_by_ticker.items())
+        self.write_table("prices", *rows, path=f"prices/{self.as_of}.csv")
 
     def publish(self):
         """Write the manifest and return the feed's location."""

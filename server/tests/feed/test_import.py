@@ -61,8 +61,8 @@ def test_same_rows_under_another_path_change_no_row(feed):
 
 def test_daily_file_adds_its_session_and_corrects_an_earlier_one(feed):
     feed.run_import()
-    feed.as_of = date(2026, 12, 9)
-    feed.write_closes("ACME", {"2026-12-08": 103, "2026-12-09": 104}, path="daily.csv")
+    feed.advance_session(ACME=104)
+    feed.write_closes("ACME", {"2026-12-08": 103}, path="correction.csv")
 
     feed.run_import()
 
@@ -72,7 +72,7 @@ def test_daily_file_adds_its_session_and_corrects_an_earlier_one(feed):
 def test_moved_report_date_updates_the_one_row_and_its_eps_basis(feed):
     feed.write_table("earnings", "ACME,2026-12-31,2027-01-20,,1.5,,,")
     feed.run_import()
-    feed.as_of = date(2026, 12, 9)
+    feed.advance_session(ACME=104)
     feed.write_table("earnings", "ACME,2026-12-31,2027-01-27,,1.5,,,")
 
     feed.run_import()
@@ -88,7 +88,7 @@ def test_moved_report_date_updates_the_one_row_and_its_eps_basis(feed):
 )
 def test_invalid_last_file_leaves_the_previous_data_served(feed, client, invalid_row, column):
     feed.run_import()
-    feed.as_of = date(2026, 12, 9)
+    feed.advance_session(ACME=104)
     feed.write_closes("ACME", {"2026-12-08": 999}, path="valid.csv")
     feed.write_table("prices", invalid_row, path="invalid.csv")
 
@@ -144,16 +144,54 @@ def test_feed_older_than_the_imported_one_is_refused(feed):
         feed.run_import()
 
 
-def test_feed_dated_in_the_future_is_refused(feed):
-    feed.as_of = date(2062, 12, 8)
+def test_as_of_whose_session_has_not_closed_is_refused(feed):
+    feed.as_of = date(2026, 12, 9)
+    feed.write_closes("ACME", {"2026-12-09": 104})
 
-    with pytest.raises(InvalidFeedError, match="in the future"):
+    with pytest.raises(InvalidFeedError, match="after the last closed session 2026-12-08"):
         feed.run_import()
 
 
+def test_import_returns_the_number_of_changed_files(feed):
+    assert [import_feed(feed.publish(), print) for _ in range(2)] == [2, 0]
+
+
+@pytest.mark.parametrize("session_count", [1, 3])
+def test_as_of_without_its_closes_is_refused(feed, session_count):
+    feed.run_import()
+    for _ in range(session_count):
+        feed.advance_session()
+
+    with pytest.raises(InvalidFeedError, match="close for only 0 of the 1 listed companies"):
+        feed.run_import()
+
+    assert get_feed_as_of() == date(2026, 12, 8)
+
+
+def import_with_missing_closes(feed, company_count, missing_count):
+    tickers = [f"T{index}" for index in range(company_count)]
+    feed.write_companies(*tickers)
+    feed.write_table("prices", *(f"{ticker},2026-12-08,,,,10," for ticker in tickers))
+    feed.run_import()
+    feed.advance_session(**dict.fromkeys(tickers[missing_count:], 11))
+    feed.run_import()
+
+
+@pytest.mark.parametrize(("company_count", "missing_count"), [(3, 1), (100, 10)])
+def test_session_that_lacks_a_few_closes_is_imported(feed, company_count, missing_count):
+    import_with_missing_closes(feed, company_count, missing_count)
+
+    assert get_feed_as_of() == date(2026, 12, 9)
+
+
+def test_session_that_lacks_many_closes_is_refused(feed):
+    with pytest.raises(InvalidFeedError, match="only 89 of the 100"):
+        import_with_missing_closes(feed, company_count=100, missing_count=11)
+
+
 def rename_tickers(feed, new_ticker_by_old_ticker, feed_tickers, changed_on="2026-12-09"):
-    feed.as_of = date(2026, 12, 9)
     feed.files.clear()
+    feed.advance_session(**dict.fromkeys(feed_tickers, 104))
     feed.write_companies(*feed_tickers)
     feed.write_table(
         "ticker_changes",
@@ -169,7 +207,7 @@ def test_renamed_company_keeps_its_id_and_prices(feed):
     rename_tickers(feed, {"ACME": "ZETA"}, ["ZETA"])
 
     company = get_company("ZETA")
-    assert (company.id, company.last_price) == (company_id, 102)
+    assert (company.id, company.previous_close) == (company_id, 102)
 
 
 def test_old_ticker_resolves_to_the_renamed_company(feed):
@@ -197,3 +235,25 @@ def test_backfilled_change_does_not_rename_the_present_holder_of_the_old_ticker(
     rename_tickers(feed, {"ACME": "ZETA"}, ["ACME", "ZETA"], changed_on="2017-09-01")
 
     assert get_company("ACME").id == company_id
+
+
+def test_change_published_after_its_new_ticker_is_refused(feed):
+    feed.run_import()
+    feed.write_companies("ZETA")
+    feed.write_closes("ZETA", {"2026-12-08": 102}, path="zeta.csv")
+    feed.advance_session(ZETA=104)
+    feed.run_import()
+    feed.write_table("ticker_changes", "ACME,2026-12-09,ZETA")
+
+    with pytest.raises(InvalidFeedError, match=r"row 2, column new_ticker: .* another company"):
+        feed.run_import()
+
+
+def test_late_change_is_accepted_when_another_company_trades_under_the_old_ticker(feed):
+    feed.write_companies("ACME", "ZETA")
+    feed.run_import()
+    feed.write_table("ticker_changes", "ACME,2017-09-01,ZETA")
+
+    feed.run_import()
+
+    assert get_company("ACME").last_price == 102

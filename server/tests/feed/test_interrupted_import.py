@@ -1,7 +1,6 @@
 import multiprocessing
 import os
 import signal
-from datetime import date
 
 from sqlalchemy import text
 
@@ -13,7 +12,7 @@ from fourscore.app import create_app
 from fourscore.core.context import Services
 from fourscore.core.database import db
 from fourscore.feed.service import import_feed
-from tests.support import TEST_NOW, wait_until
+from tests.support import wait_until
 
 COUNT_ADVISORY_LOCKS = text(
     "SELECT count(*) FROM pg_locks JOIN pg_database ON pg_database.oid = database"
@@ -21,24 +20,23 @@ COUNT_ADVISORY_LOCKS = text(
 )
 
 
-def import_until_killed(config, location):
+def import_until_killed(config, location, now):
     def kill_after_first_file(message):
         if message.startswith("[1/2]"):
             os.kill(os.getpid(), signal.SIGKILL)
 
     storage = DirectoryStorage(config.data_directory / "objects")
-    services = Services(FixedClock(TEST_NOW), storage, generate_random_code)
+    services = Services(FixedClock(now), storage, generate_random_code)
     with create_app(build_dev_settings(config), services).app_context():
         import_feed(location, kill_after_first_file)
 
 
 def test_killed_import_changes_nothing_and_the_next_run_completes(feed, config, client):
     feed.run_import()
-    feed.as_of = date(2026, 12, 9)
     feed.write_closes("ACME", {"2026-12-08": 50}, path="correction.csv")
-    feed.write_closes("ACME", {"2026-12-09": 55}, path="daily.csv")
+    feed.advance_session(ACME=55)
     process = multiprocessing.get_context("spawn").Process(
-        target=import_until_killed, args=(config, feed.publish())
+        target=import_until_killed, args=(config, feed.publish(), feed.clock.now)
     )
 
     process.start()

@@ -1,12 +1,15 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
 from dev.control.prices import set_price
+from fourscore.companies.lookup import get_company
 from fourscore.feed.errors import InvalidFeedError
 from fourscore.feed.service import refresh_quotes
+from tests.support import record_queries
 
 NEXT_MORNING = datetime(2026, 12, 9, 15, 30, tzinfo=UTC)
+MINUTE_LATER = NEXT_MORNING + timedelta(minutes=1)
 
 
 @pytest.fixture
@@ -110,8 +113,7 @@ def test_close_supersedes_the_quote_of_its_session(feed, clock, get_acme):
     feed.run_import()
     clock.now = NEXT_MORNING
     publish_quote(feed, 153)
-    feed.as_of = date(2026, 12, 9)
-    feed.write_closes("ACME", {"2026-12-09": 110}, path="daily.csv")
+    feed.advance_session(ACME=110)
 
     feed.run_import()
 
@@ -145,3 +147,64 @@ def test_control_panel_sets_an_exact_price_against_the_previous_close(feed, get_
     set_price(None, {"ticker": "ACME", "price": "150"})
 
     assert get_acme("lastPrice", "previousClose", "changePct") == (150, 100, 50)
+
+
+def test_report_after_a_spinoff_does_not_lower_the_price_earnings_ratio(feed, get_acme):
+    feed.write_closes("ACME", {"2026-09-01": 20, "2026-12-08": 20})
+    feed.write_table("corporate_actions", "ACME,2026-09-01,spinoff,,80")
+    feed.write_table(
+        "fundamentals",
+        "ACME,2026-06-30,2026-07-30,9000,,,500,,,,,,,100",
+        "ACME,2026-09-30,2026-10-30,9000,,,500,,,,,,,100",
+    )
+
+    feed.run_import()
+
+    assert get_acme("priceEarningsRatio") == pytest.approx((20,))
+
+
+def test_split_published_after_the_daily_import_applies_to_its_quotes(feed, clock, get_acme):
+    feed.run_import()
+    clock.now = NEXT_MORNING
+    publish_quote(feed, 10.2)
+    feed.write_table("corporate_actions", "ACME,2026-12-09,split,10,", "NEW,2026-12-09,split,2,")
+
+    publish_quote(feed, 10.2, MINUTE_LATER)
+
+    assert get_acme("changePct") == pytest.approx((0,))
+
+
+def test_later_quote_of_a_session_moves_every_price_column(feed, clock, get_acme):
+    feed.write_filing("ACME", "2026-09-30", "2026-10-30", net_income=510, share_count=100)
+    feed.run_import()
+    clock.now = NEXT_MORNING
+    publish_quote(feed, 101)
+
+    publish_quote(feed, 153, MINUTE_LATER)
+
+    names = "lastPrice", "changePct", "marketCap", "priceEarningsRatio", "yearLow", "yearHigh"
+    assert get_acme(*names) == pytest.approx((153, 50, 15300, 30, 100, 153))
+    assert get_acme("updatedAt") == ("2026-12-09T15:31:00Z",)
+    assert get_company("ACME").sparkline == [100, 102, 153]
+
+
+def test_later_quote_of_a_session_stages_no_recomputed_companies(feed, clock):
+    feed.run_import()
+    clock.now = NEXT_MORNING
+    publish_quote(feed, 101)
+
+    with record_queries() as statements:
+        publish_quote(feed, 153, MINUTE_LATER)
+
+    assert not [statement for statement in statements if "staged_companies" in statement]
+
+
+def test_later_quote_on_the_ex_date_of_a_spinoff_moves_the_adjustment(feed, clock, get_acme):
+    feed.write_table("corporate_actions", "ACME,2026-12-09,spinoff,,51")
+    feed.run_import()
+    clock.now = NEXT_MORNING
+    publish_quote(feed, 40)
+
+    publish_quote(feed, 51, MINUTE_LATER)
+
+    assert get_acme("previousClose") == pytest.approx((51,))

@@ -130,3 +130,32 @@ def test_quote_time_without_an_offset_is_rejected():
     error = catch_error("ticker,price,quoted_at\nAAPL,150,2026-12-09T10:30:00\n", "quotes")
 
     assert error.column == "quoted_at"
+
+
+@pytest.mark.parametrize("day", ["2020-03-01", "2025-12-25", "1987-06-16"])
+def test_price_outside_the_session_calendar_is_refused(day):
+    error = catch_error(f"{HEADER}\nACME,{day},,,,10,\n")
+
+    assert (error.row_number, error.column) == (2, "date")
+
+
+def test_decimal_comma_in_a_last_row_without_a_newline_is_refused():
+    assert catch_error(f"{HEADER}\n{FIRST_ROW}\nA,2026-12-08,,,,102,5,").row_number == 3
+
+
+@pytest.mark.parametrize(
+    ("table", "row", "column"),
+    [
+        ("analyst_consensus", "ACME,{},,999,,,,", "date"),
+        ("analyst_actions", "ACME,{},Firm,upgrade,,,,", "date"),
+        ("fx_rates", "EUR,{},0.9", "date"),
+        ("fundamentals", "ACME,2026-09-30,{},,,,,,,,,,,", "filed_on"),
+        ("companies", "ACME,Acme,,,,,{}", "delisted_on"),
+        ("corporate_actions", "ACME,{},delisting,,150", "ex_date"),
+    ],
+)
+def test_date_is_accepted_up_to_the_session_after_as_of(table, row, column):
+    text = f"{','.join(TABLES[table].columns)}\n{row}\n"
+
+    assert len(parse_rows(text.format("2026-12-09"), table)) == 1
+    assert catch_error(text.format("2026-12-10"), table).column == column

@@ -108,6 +108,39 @@ def test_spinoff_changes_no_value_metric(market):
         assert actual[key] == pytest.approx(expected[key]), key
 
 
+@pytest.mark.parametrize(
+    ("ex_date", "first_period_without_business"),
+    [
+        pytest.param(date(2016, 3, 15), date(2016, 6, 30), id="flows_still_include_it"),
+        pytest.param(date(2016, 3, 15), date(2016, 3, 31), id="flows_exclude_it"),
+        pytest.param(date(2016, 4, 15), date(2016, 3, 31), id="excluded_before_the_ex_date"),
+        pytest.param(date(2016, 4, 15), date(2016, 6, 30), id="filed_after_and_included"),
+        pytest.param(date(2015, 3, 16), date(2016, 3, 31), id="over_a_year_later"),
+    ],
+)
+def test_report_filed_after_a_spinoff_counts_the_remaining_business_once(
+    market, ex_date, first_period_without_business
+):
+    market = update_first_company(market, revenue_ttm=1e9, net_income_ttm=1e8, total_equity=5e8)
+    close = market.prices.filter(IS_FIRST_COMPANY, date=ex_date)["close"].item()
+    with_spinoff = add_action(
+        scale_prices(market, 1, ex_date, 0.2), 1, ex_date, "spinoff", cash_per_share=0.8 * close
+    )
+    period_end = pl.col("period_end")
+    flow_share = pl.when(period_end >= first_period_without_business).then(0.2).otherwise(1.0)
+    with_spinoff = update_first_company(
+        with_spinoff,
+        revenue_ttm=1e9 * flow_share,
+        net_income_ttm=1e8 * flow_share,
+        total_equity=pl.when(period_end >= ex_date).then(1e8).otherwise(5e8),
+    )
+
+    actual, expected = get_first_company(with_spinoff), get_first_company(market)
+
+    for key in ("sales_yield", "earnings_yield", "book_yield"):
+        assert actual[key] == pytest.approx(expected[key]), key
+
+
 def test_fundamentals_are_ranked_within_the_sector(market):
     is_in_first_sector = pl.col("company_id") % 2 == 1
     fundamentals = update_rows(

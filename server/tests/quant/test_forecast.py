@@ -27,6 +27,7 @@ from fourscore.quant.forecast_serialization import (
 )
 from fourscore.quant.forecast_signals import Momentum, fit_network
 from tests.quant.random_walks import (
+    ACTION_SCHEMA,
     NO_ACTIONS,
     SESSIONS,
     build_members,
@@ -240,3 +241,14 @@ def test_model_of_other_features_is_rejected():
 
     with pytest.raises(IncompatibleModelError):
         deserialize_model(archive.getvalue())
+
+
+@pytest.mark.parametrize(("cash_per_share", "expected"), [(0.0, -0.99), (150.0, 0.5)])
+def test_delisted_company_is_labelled_with_its_delisting_value(cash_per_share, expected):
+    prices = generate_prices(2, 250).filter(~IS_FIRST_COMPANY | (pl.col("date") < SESSIONS[220]))
+    sample_close = prices.filter(IS_FIRST_COMPANY, date=SESSIONS[199])["close"].item()
+    delisting = (1, SESSIONS[220], "delisting", None, cash_per_share * sample_close / 100)
+
+    samples = sample_prices(prices, pl.DataFrame([delisting], ACTION_SCHEMA, orient="row"))
+
+    assert samples.changes[0] == pytest.approx(expected)

@@ -4,7 +4,7 @@ import polars as pl
 import pytest
 from sqlalchemy import delete, func, select, update
 
-from fourscore.companies.market_models import FeedState, IndexMember
+from fourscore.companies.market_models import BenchmarkLevel, FeedState, IndexMember
 from fourscore.companies.models import Company, Price
 from fourscore.core.database import db
 from fourscore.core.frames import write_frame
@@ -154,6 +154,18 @@ def test_track_record_of_a_short_feed_is_not_called_five_years(market, client):
         "21-40",
         "0-20",
     ]
+
+
+def test_track_record_ends_with_the_benchmark_and_resumes_with_it(market, client):
+    benchmark_end = date(2018, 9, 5)
+    db.session.execute(delete(BenchmarkLevel).where(BenchmarkLevel.date > benchmark_end))
+    update_track_record()
+    late_as_of = client.get("/stats/bands").json["asOf"]
+    write_frame("benchmark_levels", market.benchmark.filter(pl.col("date") > benchmark_end))
+
+    update_track_record()
+
+    assert (late_as_of, client.get("/stats/bands").json["asOf"]) == ("2018-09-05", "2018-09-10")
 
 
 def test_track_record_is_replaced_and_grows_ten_thousand_dollars(market, client):
