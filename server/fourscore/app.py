@@ -1,6 +1,7 @@
 """The application factory, shared by the API, the Celery processes and the `flask` command."""
 
 from apiflask import APIFlask
+from flask import request
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from fourscore.accounts import routes as accounts_routes
@@ -16,7 +17,7 @@ from fourscore.brokers import routes as brokers_routes
 from fourscore.brokers import tasks as brokers_tasks
 from fourscore.companies import routes as companies_routes
 from fourscore.core.context import Services, init_context
-from fourscore.core.database import init_database
+from fourscore.core.database import enable_autocommit, init_database
 from fourscore.core.error_handlers import register_error_handlers
 from fourscore.core.json_provider import ApiJSONProvider
 from fourscore.core.live import init_live_updates
@@ -39,23 +40,28 @@ from fourscore.targets import routes as targets_routes
 from fourscore.targets import tasks as targets_tasks
 from fourscore.timeline import routes as timeline_routes
 
-BLUEPRINTS = [
-    accounts_routes.blueprint,
-    alerts_routes.blueprint,
+# No route of these writes to the database or takes a lock.
+READ_ONLY_BLUEPRINTS = [
     analysts_routes.blueprint,
-    billing_routes.blueprint,
-    brokers_routes.blueprint,
     companies_routes.blueprint,
-    deletion_routes.blueprint,
     earnings_routes.blueprint,
-    favorites_routes.blueprint,
-    health_routes.blueprint,
     news_routes.blueprint,
-    practice_routes.blueprint,
     scores_routes.blueprint,
     targets_routes.blueprint,
+]
+BLUEPRINTS = [
+    *READ_ONLY_BLUEPRINTS,
+    accounts_routes.blueprint,
+    alerts_routes.blueprint,
+    billing_routes.blueprint,
+    brokers_routes.blueprint,
+    deletion_routes.blueprint,
+    favorites_routes.blueprint,
+    health_routes.blueprint,
+    practice_routes.blueprint,
     timeline_routes.blueprint,
 ]
+READ_ONLY_BLUEPRINT_NAMES = {blueprint.name for blueprint in READ_ONLY_BLUEPRINTS}
 SCHEDULE: Schedule = {
     **accounts_tasks.SCHEDULE,
     **alerts_tasks.SCHEDULE,
@@ -82,6 +88,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     init_database(app, settings.database_url)
     init_task_queue(app, settings, SCHEDULE)
     init_mail(app, settings.smtp)
+    app.before_request(_select_transaction_mode)
     init_authentication(app, init_live_updates(app, settings))
     init_rate_limits(app, settings)
     init_openapi(app)
@@ -93,3 +100,8 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
     )
     return app
+
+
+def _select_transaction_mode() -> None:
+    if request.blueprint in READ_ONLY_BLUEPRINT_NAMES:
+        enable_autocommit()

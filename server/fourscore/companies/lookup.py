@@ -4,6 +4,7 @@ import re
 from datetime import date
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import defer
 
 from fourscore.companies.market_models import FeedState
 from fourscore.companies.models import Company, TickerChange
@@ -13,7 +14,10 @@ from fourscore.core.errors import NotFoundError
 from fourscore.core.market_calendar import get_exchange_date, is_data_stale
 
 # Built once: most market routes run it.
-_COMPANY_STATEMENT = select(Company).where(Company.ticker == bindparam("ticker"))
+_COMPANY_STATEMENT = (
+    select(Company).options(defer(Company.sparkline)).where(Company.ticker == bindparam("ticker"))
+)
+_FEED_AS_OF_STATEMENT = select(FeedState.as_of)
 
 
 class CompanyNotFoundError(NotFoundError):
@@ -41,7 +45,7 @@ def get_company(ticker: str) -> Company:
 
 def get_feed_as_of() -> date | None:
     """Return the last imported session, or None before the first import."""
-    return db.session.scalar(select(FeedState.as_of))
+    return db.session.connection().scalar(_FEED_AS_OF_STATEMENT)
 
 
 def is_stale(as_of: date | None) -> bool:

@@ -58,3 +58,12 @@ def init_database(app: Flask, database_url: str) -> None:
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def enable_autocommit() -> None:
+    """Run the rest of a read-only request outside a transaction.
+
+    At READ COMMITTED each statement has its own snapshot either way. This saves the BEGIN and
+    ROLLBACK round trips, and lets psycopg keep the prepared statements that a rollback discards.
+    """
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})

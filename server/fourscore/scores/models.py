@@ -1,14 +1,17 @@
 import datetime as dt
 from typing import Any
 
-from sqlalchemy import CheckConstraint, SmallInteger
+from sqlalchemy import CheckConstraint, Index, PrimaryKeyConstraint, SmallInteger
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fourscore.companies.models import CompanyId
+from fourscore.companies.models import Company, CompanyId
 from fourscore.core.database import Base
 from fourscore.quant.factors import UnscoredReason
 from fourscore.quant.weights import WeightDriver
+
+Index("ix_companies_ranking", -Company.score, Company.ticker)
+Index("ix_companies_peers", Company.industry, Company.score)
 
 
 class ScoreDay(Base):
@@ -40,6 +43,8 @@ class Score(Base):
             " AND greatest(total, quality, value, growth, momentum) <= 100",
             name="range",
         ),
+        # A company's rows are on a page each, so its history is read from the index alone.
+        PrimaryKeyConstraint("company_id", "date", postgresql_include=["total"]),
     )
 
     company_id: Mapped[CompanyId] = mapped_column(primary_key=True)

@@ -47,8 +47,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "scores",
-        sa.Column("company_id", sa.Integer(), sa.ForeignKey("companies.id"), primary_key=True),
-        sa.Column("date", sa.Date(), primary_key=True, index=True),
+        sa.Column("company_id", sa.Integer(), sa.ForeignKey("companies.id")),
+        sa.Column("date", sa.Date(), index=True),
+        sa.PrimaryKeyConstraint("company_id", "date", postgresql_include=["total"]),
         *(sa.Column(name, sa.SmallInteger(), nullable=False) for name in ("total", *_FACTORS)),
         sa.CheckConstraint(
             "least(total, quality, value, growth, momentum) >= 0"
@@ -70,3 +71,5 @@ def upgrade() -> None:
         sa.Column("as_of", sa.Date(), primary_key=True),
         sa.Column("report", JSONB(), nullable=False),
     )
+    op.create_index("ix_companies_ranking", "companies", [sa.text("(- score)"), "ticker"])
+    op.create_index("ix_companies_peers", "companies", ["industry", "score"])

@@ -1,5 +1,6 @@
 import re
 
+from fourscore.app import READ_ONLY_BLUEPRINT_NAMES
 from fourscore.companies.lookup import get_company
 from tests.api.routes import list_routes
 from tests.factories import FavoriteFactory, UserFactory
@@ -56,3 +57,14 @@ def test_free_user_receives_no_paid_field_from_any_route(simulated_app):
         paths = list_paths_with_paid_fields(simulated_app, create_client(simulated_app, user))
 
     assert paths == set()
+
+
+def test_blueprints_that_skip_the_transaction_have_only_get_routes(app):
+    methods = {
+        method
+        for rule in app.url_map.iter_rules()
+        if rule.endpoint.partition(".")[0] in READ_ONLY_BLUEPRINT_NAMES
+        for method in rule.methods
+    }
+
+    assert methods == {"GET", "HEAD", "OPTIONS"}
