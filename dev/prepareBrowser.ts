@@ -1,6 +1,7 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { openDatabaseAsync } from 'expo-sqlite';
 import Storage from 'expo-sqlite/kv-store';
+import { Appearance } from 'react-native';
 
 declare global {
   /** Lets the browser tests wait for the app's throttled writes. */
@@ -8,6 +9,9 @@ declare global {
 }
 
 globalThis.fourscoreReadStorage = (key) => Storage.getItemAsync(key);
+
+// react-native-web lacks this method, and a browser has no native UI for it to affect.
+Object.assign(Appearance, { setColorScheme: () => undefined });
 
 /** Concurrent first opens fail while expo-sqlite starts its worker, so one open goes first. */
 async function startSqliteWorker(): Promise<void> {

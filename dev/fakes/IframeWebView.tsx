@@ -2,6 +2,8 @@ import type { WebViewProps } from '@fourscore/mobile/src/services/webView';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
 
+import { resolveFakePageUrl } from './fakePageUrl';
+
 const FRAME_STYLE = { flex: 1, border: 0, background: 'white' };
 
 /**
@@ -9,13 +11,14 @@ const FRAME_STYLE = { flex: 1, border: 0, background: 'white' };
  * page announces one to a custom scheme with `parent.postMessage({ navigateTo: url }, '*')`.
  */
 export function IframeWebView({
-  source: { uri },
+  source: page,
   style,
   onLoadProgress,
   onLoadEnd,
   onError,
   onShouldStartLoadWithRequest,
 }: WebViewProps) {
+  const uri = resolveFakePageUrl(page.uri);
   const frame = useRef<HTMLIFrameElement>(null);
   const reportProgress = useEffectEvent((progress: number) =>
     onLoadProgress?.({ nativeEvent: { progress } }),

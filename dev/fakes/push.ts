@@ -80,5 +80,7 @@ export function createFakePushService(): PushService {
     },
     // Stands for a visit to the system settings in which the user allows notifications.
     openSystemSettings: () => Storage.setItemAsync(PERMISSION_STORAGE_KEY, 'granted'),
+    // The fake has no tray: its banner closes by itself.
+    dismissNotifications: async () => undefined,
   };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { createUser, generateEmail } from '../support/users';
+import { createUser } from '../support/users';
 
 test('sign-in', async ({ page, openApp, capture }) => {
   await openApp();
@@ -11,7 +11,7 @@ test('sign-in', async ({ page, openApp, capture }) => {
   await expect(page.getByText('Enter an email address')).toBeVisible();
   await capture('email-invalid');
 
-  await page.getByLabel('Email').fill(generateEmail());
+  await page.getByLabel('Email').fill('ada.lovelace@example.test');
   await capture('email');
 
   await page.getByRole('button', { name: 'Send code' }).click();

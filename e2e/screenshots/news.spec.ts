@@ -12,7 +12,7 @@ test('news', async ({ page, openApp, capture, network }) => {
   await capture('news', { narrow: true });
 
   await runControlAction('publish-story', {
-    title: `Apple and Microsoft sign a $${(Date.now() % 900) + 100} million chip supply deal with NVIDIA`,
+    title: 'Apple and Microsoft sign a $640 million chip supply deal with NVIDIA',
   });
   await page.getByRole('button', { name: /new stor/ }).waitFor();
   await capture('news-new-stories');

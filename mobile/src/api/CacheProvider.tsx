@@ -3,6 +3,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useShowToast } from '../components/Toast';
+import { useServices } from '../services/ServicesContext';
 import { LiveUpdatesProvider } from './liveUpdates';
 import { createPersistOptions, deleteStoredCache } from './persistence';
 import { createQueryClient } from './queryClient';
@@ -27,7 +28,12 @@ function useOwnQueryClient() {
 }
 
 function SignedOutCache({ children }: { children: ReactNode }) {
-  useEffect(() => void deleteStoredCache(), []);
+  const { push } = useServices();
+  useEffect(() => {
+    void deleteStoredCache();
+    // Delivered alerts hold the previous user's data too.
+    void push.dismissNotifications();
+  }, [push]);
   return <QueryClientProvider client={useOwnQueryClient()}>{children}</QueryClientProvider>;
 }
 

@@ -73,7 +73,7 @@ describe('useFavoriteToggle', () => {
     return <Button label={isFavorite ? 'Starred' : 'Not starred'} onPress={toggleFavorite} />;
   }
 
-  it('shows the star before the server answers', async () => {
+  it('shows the star before the server responds', async () => {
     const { user } = await renderComponent(<Star />, {
       responses: { 'PUT /favorites/AAPL': PENDING },
     });
@@ -94,17 +94,17 @@ describe('useFavoriteToggle', () => {
     expect(await screen.findByText('Not starred')).toBeVisible();
   });
 
-  it('sends a second tap only after the first one is answered', async () => {
-    let answerFirstTap;
-    const firstAnswer = new Promise((resolve) => (answerFirstTap = resolve));
+  it('sends a second tap only after the first response', async () => {
+    let resolveFirstResponse;
+    const firstResponse = new Promise((resolve) => (resolveFirstResponse = resolve));
     const { user, server } = await renderComponent(<Star />, {
-      responses: { 'PUT /favorites/AAPL': firstAnswer, 'DELETE /favorites/AAPL': null },
+      responses: { 'PUT /favorites/AAPL': firstResponse, 'DELETE /favorites/AAPL': null },
     });
     await user.press(screen.getByRole('button'));
     await user.press(await screen.findByRole('button', { name: 'Starred' }));
     expect(server.getRequests('DELETE /favorites/AAPL')).toEqual([]);
 
-    answerFirstTap(buildFavorite());
+    resolveFirstResponse(buildFavorite());
 
     await waitFor(() => expect(server.getRequests('DELETE /favorites/AAPL')).toHaveLength(1));
   });

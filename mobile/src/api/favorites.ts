@@ -22,7 +22,7 @@ export function useFavoritesQuery() {
   });
 }
 
-/** A company's star. It shows the last tap at once, and the server's state if the request fails. */
+/** A company's favorite state. It is the last tap's while pending, and the server's state if the request fails. */
 export function useFavoriteToggle(ticker: string) {
   const api = useApi();
   const queryClient = useQueryClient();

@@ -28,7 +28,7 @@ export function LiveUpdatesProvider({ token, children }: { token: string; childr
       listeners.forEach((listener) => listener(resource));
     }
 
-    function catchUp(isAvailable: boolean) {
+    function reconnectAndInvalidate(isAvailable: boolean) {
       if (!isAvailable) return;
       // Socket.IO does not reconnect by itself after the server refused or closed the connection.
       if (!socket.active) socket.connect();
@@ -37,8 +37,8 @@ export function LiveUpdatesProvider({ token, children }: { token: string; childr
 
     socket.on('changed', ({ resource }: { resource: Resource }) => handleChange(resource));
     socket.io.on('reconnect', () => handleChange());
-    const unsubscribeFromFocus = focusManager.subscribe(catchUp);
-    const unsubscribeFromNetwork = onlineManager.subscribe(catchUp);
+    const unsubscribeFromFocus = focusManager.subscribe(reconnectAndInvalidate);
+    const unsubscribeFromNetwork = onlineManager.subscribe(reconnectAndInvalidate);
     return () => {
       unsubscribeFromFocus();
       unsubscribeFromNetwork();

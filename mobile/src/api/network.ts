@@ -7,15 +7,18 @@ import { AppState } from 'react-native';
 export function startNetworkMonitoring(apiUrl: string): () => void {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health/live`,
-    reachabilityTest: async (response) => response.ok,
+    // Any response proves connectivity. A 5xx is an outage, which queries report with Retry.
+    reachabilityTest: async () => true,
   });
   // Both fields are null while unknown, which counts as online.
   const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
     onlineManager.setOnline(isConnected !== false && isInternetReachable !== false),
   );
-  const appState = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state !== 'background'),
-  );
+  const appState = AppState.addEventListener('change', (state) => {
+    // iOS delivers no network events in the background.
+    if (state === 'active') void NetInfo.refresh();
+    focusManager.setFocused(state !== 'background');
+  });
   return () => {
     unsubscribe();
     appState.remove();

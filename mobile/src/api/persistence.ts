@@ -5,6 +5,7 @@ import Constants from 'expo-constants';
 import Storage from 'expo-sqlite/kv-store';
 
 import { ACCOUNT_STATE_KEY } from './accountState';
+import { deserializeCache, serializeCache } from './cacheSerialization';
 import { CACHE_MAX_AGE_MS } from './queryClient';
 import { loadSessionToken } from './SessionProvider';
 
@@ -24,9 +25,12 @@ function shouldPersistQuery({ queryKey, state, meta }: Query): boolean {
 export function createPersistOptions(
   token: string,
 ): PersistQueryClientProviderProps['persistOptions'] {
+  const appVersion = Constants.expoConfig?.version;
   return {
     persister: createAsyncStoragePersister({
       key: STORAGE_KEY,
+      serialize: (cache) => serializeCache(cache, appVersion),
+      deserialize: (json) => deserializeCache(json, appVersion),
       storage: {
         getItem: (key) => Storage.getItemAsync(key),
         removeItem: async (key) => void (await Storage.removeItemAsync(key)),
@@ -35,8 +39,8 @@ export function createPersistOptions(
           (await loadSessionToken()) === token && Storage.setItemAsync(key, value),
       },
     }),
-    // A cache written by another session or app version is discarded.
-    buster: `${Constants.expoConfig?.version}:${token}`,
+    // A cache written by another session is discarded.
+    buster: token,
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {
       shouldDehydrateQuery: shouldPersistQuery,

@@ -79,7 +79,7 @@ export function updateCachedPosts(queryClient: QueryClient, change: (post: Post)
     { queryKey: [...POSTS_KEY, 'detail'] },
     (post) => post && change(post),
   );
-  // A response that is already on its way predates the change.
+  // A response that is already in flight predates the change.
   void queryClient.invalidateQueries({ queryKey: POSTS_KEY, fetchStatus: 'fetching' });
 }
 
@@ -127,7 +127,7 @@ export function useReportPostMutation(postId: string) {
 }
 
 /**
- * A post's heart. It shows the last tap while any request is pending, and the server's state after,
+ * A post's like state. It is the last tap's while any request is pending, and the server's state after,
  * so a failure needs no rollback.
  */
 export function useLikeToggle({ id, isLiked: isSaved, likeCount }: Post) {

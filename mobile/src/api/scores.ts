@@ -39,7 +39,7 @@ export function usePeersQuery(ticker: string) {
   });
 }
 
-/** The server answers 403 to a free user, and 404 for a company without a score. */
+/** The server returns 403 for a free user, and 404 for a company without a score. */
 export function useFactorsQuery(ticker: string) {
   const api = useApi();
   return useQuery({
@@ -49,7 +49,7 @@ export function useFactorsQuery(ticker: string) {
   });
 }
 
-/** The server answers 404 until the first backtest has run. */
+/** The server returns 404 until the first backtest has run. */
 export function useBandStatisticsQuery() {
   const api = useApi();
   return useQuery({

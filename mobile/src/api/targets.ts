@@ -7,7 +7,7 @@ export type Target = Schemas['AvailableTarget'];
 export type TargetUnavailableReason = Schemas['TargetUnavailableReason'];
 export type TargetStatistics = ResponseOf<'/stats/targets'>;
 
-/** The server answers 403 to a free user. */
+/** The server returns 403 for a free user. */
 export function useTargetQuery(ticker: string) {
   const api = useApi();
   return useQuery({

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -26,9 +27,11 @@ const SPRING = { damping: 32, stiffness: 320, mass: 1, overshootClamping: true }
 
 /** Built on React Native's Modal because gluestack's overlays are hidden behind native screens. */
 export function BottomSheet({ isOpen, ...props }: Props) {
+  // On iOS a Modal stays above a screen that a notification or a link pushes.
+  const isFocused = useIsFocused();
   return (
     <Modal
-      visible={isOpen}
+      visible={isOpen && isFocused}
       transparent
       animationType="fade"
       statusBarTranslucent

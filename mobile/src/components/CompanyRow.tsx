@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatPercentChange, formatPrice, getChangeColor, type Numeric } from '../format/number';
 import { describeScore } from '../format/score';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { type ColorName, sizes, spacing } from '../theme';
 import { Sparkline } from './charts/Sparkline';
 import { CompanyLogo } from './CompanyLogo';
@@ -36,8 +37,8 @@ interface Props {
   onPress?: () => void;
 }
 
-/** The narrowest window, in font-scaled points, that leaves room for a sparkline or a rank. */
-const WIDE_WINDOW = 360;
+/** Larger figures would leave the ticker no room. */
+const MAX_FONT_SCALE = 1.3;
 
 export function CompanyRow({
   company,
@@ -53,8 +54,7 @@ export function CompanyRow({
   onPress,
 }: Props) {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width / fontScale >= WIDE_WINDOW;
+  const isWide = !useIsNarrowWindow();
   const { ticker, logoUrl, score } = company;
   return (
     <Touchable
@@ -72,7 +72,9 @@ export function CompanyRow({
       <CompanyLogo ticker={ticker} logoUrl={logoUrl} />
       <Column fill>
         <Row gap="sm" align="baseline">
-          <Text variant="figureStrong">{ticker}</Text>
+          <Text variant="figureStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {ticker}
+          </Text>
           {note ? (
             <Text variant="footnote" color="textTertiary" numberOfLines={1} style={styles.note}>
               {note}
@@ -85,8 +87,10 @@ export function CompanyRow({
       </Column>
       {sparkline && isWide && <Sparkline values={sparkline} />}
       <Column align="flex-end" style={styles.figures}>
-        <Text variant="figureStrong">{value}</Text>
-        <Text variant="figureSmall" color={detail.color}>
+        <Text variant="figureStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {value}
+        </Text>
+        <Text variant="figureSmall" color={detail.color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {detail.text}
         </Text>
       </Column>

@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { Notice } from './Notice';
 import { Column } from './Stack';
 import { Text } from './Text';
+import type { Action } from './TextLink';
 
 interface Props {
   title: string;
@@ -18,6 +19,7 @@ interface Props {
   isLoading?: boolean;
   isDisabled?: boolean;
   error?: string | null;
+  errorAction?: Action;
   children?: ReactNode;
 }
 
@@ -33,13 +35,14 @@ export function ConfirmSheet({
   isLoading,
   isDisabled,
   error,
+  errorAction,
   children,
 }: Props) {
   return (
     <BottomSheet title={title} isOpen={isOpen} onClose={onClose}>
       {message ? <Text color="textSecondary">{message}</Text> : null}
       {children}
-      {error ? <Notice tone="negative" message={error} /> : null}
+      {error ? <Notice tone="negative" message={error} action={errorAction} /> : null}
       <Column gap="sm">
         <Button
           label={confirmLabel}

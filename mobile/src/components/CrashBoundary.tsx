@@ -25,7 +25,7 @@ function CrashNotice({ onRestart }: { onRestart: () => void }) {
   const styles = useStyles();
   const queryClient = useQueryClient();
 
-  function restart() {
+  function restartApp() {
     // A cached response may be the cause, and would crash the next render too.
     queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== ACCOUNT_STATE_KEY });
     onRestart();
@@ -38,7 +38,7 @@ function CrashNotice({ onRestart }: { onRestart: () => void }) {
         iconColor="negative"
         title="Fourscore hit a problem"
         message="Your account and your orders are not affected."
-        action={{ label: 'Restart', onPress: restart }}
+        action={{ label: 'Restart', onPress: restartApp }}
       />
     </View>
   );

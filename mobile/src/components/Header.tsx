@@ -50,7 +50,7 @@ export function Header({ title, leading = 'back', onLeadingPress, actions }: Hea
 /** The bar of a tab: a large title with actions at the right. */
 export function TabHeader({ title, actions }: { title: string; actions?: ReactNode }) {
   return (
-    <Row justify="space-between" gap="sm" style={[styles.bar, styles.tabBar]}>
+    <Row justify="space-between" gap="sm" wrap style={[styles.bar, styles.tabBar]}>
       <Text role="heading" variant="title" numberOfLines={1} style={styles.shrink}>
         {title}
       </Text>
@@ -73,7 +73,7 @@ export function PageTitle({ title, subtitle }: { title: string; subtitle?: strin
 
 const styles = StyleSheet.create({
   bar: { minHeight: sizes.touchTarget + spacing.sm, paddingHorizontal: spacing.md },
-  tabBar: { paddingHorizontal: spacing.lg },
+  tabBar: { alignContent: 'center', paddingHorizontal: spacing.lg },
   side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget },
   center: { flexShrink: 1, maxWidth: '58%', alignItems: 'center' },
   shrink: { flexShrink: 1 },

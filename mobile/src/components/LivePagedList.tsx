@@ -1,12 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ComponentProps, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { getPageItems } from '../api/paging';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStyles, radius, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { PagedList } from './PagedList';
+import { useBottomInset } from './Screen';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -18,11 +21,15 @@ type Props<Item> = Omit<
   /** The pill's label, such as "3 new stories". */
   describeNewItems: (count: number) => string;
   /** A new item for which this is true is shown at once, such as the user's own post. */
-  isShownAtOnce?: (item: Item) => boolean;
+  isRevealedImmediately?: (item: Item) => boolean;
 };
 
 /** A PagedList that keeps its position as items arrive: they wait behind a pill until it is tapped. */
-export function LivePagedList<Item>({ describeNewItems, isShownAtOnce, ...props }: Props<Item>) {
+export function LivePagedList<Item>({
+  describeNewItems,
+  isRevealedImmediately,
+  ...props
+}: Props<Item>) {
   const { query, getKey } = props;
   const listRef = useRef<FlashListRef<Item>>(null);
   const [knownKeys, setKnownKeys] = useState<ReadonlySet<string>>(new Set());
@@ -40,7 +47,7 @@ export function LivePagedList<Item>({ describeNewItems, isShownAtOnce, ...props 
     setRevealCount(revealCount + 1);
   }
 
-  async function refresh() {
+  async function refreshList() {
     await query.refetch();
     setKnownKeys(new Set());
   }
@@ -48,7 +55,7 @@ export function LivePagedList<Item>({ describeNewItems, isShownAtOnce, ...props 
   // Waiting for the fetch lets the first response replace a cached list without a pill.
   if (lastKnownIndex === -1 && items.length > 0 && !query.isFetching) {
     setKnownKeys(new Set(items.map(getKey)));
-  } else if (isShownAtOnce && newItems.some(isShownAtOnce)) {
+  } else if (isRevealedImmediately && newItems.some(isRevealedImmediately)) {
     revealNewItems();
   }
 
@@ -62,7 +69,7 @@ export function LivePagedList<Item>({ describeNewItems, isShownAtOnce, ...props 
         {...props}
         listRef={listRef}
         items={items.filter((item, index) => !isNew(item, index))}
-        onRefresh={refresh}
+        onRefresh={refreshList}
       />
       {newItems.length > 0 && (
         <NewItemsPill label={describeNewItems(newItems.length)} onPress={revealNewItems} />
@@ -73,8 +80,10 @@ export function LivePagedList<Item>({ describeNewItems, isShownAtOnce, ...props 
 
 function NewItemsPill({ label, onPress }: { label: string; onPress: () => void }) {
   const styles = useStyles();
+  const bottomInset = useBottomInset();
+  useAnnouncement(useIsFocused() ? label : null);
   return (
-    <View pointerEvents="box-none" aria-live="polite" style={styles.overlay}>
+    <View pointerEvents="box-none" style={[styles.overlay, { bottom: bottomInset + spacing.sm }]}>
       <Touchable onPress={onPress} style={styles.target}>
         <Row gap="xs" style={styles.pill}>
           <Icon icon={ArrowUp} size={16} color="background" />
@@ -88,7 +97,7 @@ function NewItemsPill({ label, onPress }: { label: string; onPress: () => void }
 }
 
 const useStyles = createStyles((colors) => ({
-  overlay: { position: 'absolute', top: 0, left: 0, right: 0, alignItems: 'center' },
+  overlay: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: {
     paddingVertical: spacing.sm,

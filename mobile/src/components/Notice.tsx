@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { applyOpacity, radius, spacing, useTheme } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './Stack';
@@ -20,6 +21,7 @@ interface Props {
 export function Notice({ title, message, tone = 'primary', icon, action }: Props) {
   const { colors } = useTheme();
   const isProblem = tone === 'negative' || tone === 'warning';
+  useAnnouncement(tone === 'negative' ? [title, message].filter(Boolean).join(' ') : null);
   return (
     <Row
       role={tone === 'negative' ? 'alert' : undefined}

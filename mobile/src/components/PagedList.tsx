@@ -7,7 +7,7 @@ import { getPageItems, type PagedQuery } from '../api/paging';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { createStyles, radius, spacing } from '../theme';
 import { Button } from './Button';
-import { Divider } from './Card';
+import { Card, Divider } from './Card';
 import { QueryFallback } from './QueryBoundary';
 import { useBottomInset } from './Screen';
 import { Skeleton, SkeletonRows } from './Skeleton';
@@ -24,6 +24,7 @@ interface Props<Item> extends Pick<
   /** "card" joins the rows into one ListCard; "spaced" leaves a gap between separate cards. */
   layout?: 'card' | 'spaced' | 'plain';
   header?: ReactNode;
+  /** Drawn inside a Card. */
   empty: ReactNode;
   skeleton?: ReactNode;
   /** Defaults to refetching `query`. */
@@ -93,7 +94,9 @@ export function PagedList<Item>({
       }}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={
-        <View>{query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}</View>
+        <View>
+          {query.data ? <Card>{empty}</Card> : <QueryFallback query={query} skeleton={skeleton} />}
+        </View>
       }
       ListFooterComponent={
         <View style={styles.footer}>

@@ -6,6 +6,7 @@ import {
   KeyboardAvoidingView,
   RefreshControl,
   ScrollView,
+  type ScrollViewProps,
   type StyleProp,
   View,
   type ViewStyle,
@@ -69,7 +70,9 @@ export function Screen({ header, footer, footerVariant = 'plain', testID, childr
   );
 }
 
-interface ScrollContentProps {
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
+interface ScrollContentProps extends Pick<ScrollViewProps, 'onScroll'> {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
   /** Closes the keyboard when the user scrolls. */
@@ -81,6 +84,7 @@ interface ScrollContentProps {
 /** A scroll view with the screen's padding and a 16-point gap between its children. */
 export function ScrollContent({
   onRefresh,
+  onScroll,
   dismissesKeyboard,
   contentStyle,
   children,
@@ -93,6 +97,8 @@ export function ScrollContent({
   return (
     <ScrollView
       ref={scrollView}
+      onScroll={onScroll}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={dismissesKeyboard ? 'on-drag' : 'none'}
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
@@ -109,6 +115,7 @@ export function ScrollContent({
 
 export function ScrollScreen({
   onRefresh,
+  onScroll,
   contentStyle,
   children,
   ...screenProps
@@ -118,6 +125,7 @@ export function ScrollScreen({
     <Screen {...screenProps}>
       <ScrollContent
         onRefresh={onRefresh}
+        onScroll={onScroll}
         contentStyle={[screenProps.footer ? styles.contentAboveFooter : null, contentStyle]}
       >
         {children}

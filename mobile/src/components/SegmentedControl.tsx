@@ -1,6 +1,7 @@
 import { playHaptic } from '../services/haptics';
 import { Chip } from './Chip';
 import { Row } from './Stack';
+import { TAB_ROLE } from './Touchable';
 
 export interface Option<Value extends string> {
   value: Value;
@@ -28,7 +29,7 @@ export function SegmentedControl<Value extends string>({
       {options.map((option) => (
         <Chip
           key={option.value}
-          role="tab"
+          role={TAB_ROLE}
           label={option.label}
           variant={variant}
           isSelected={option.value === value}

@@ -1,12 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
-import { createStyles, radius, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { OptionSheet, type SheetOption } from './OptionSheet';
 import { Text } from './Text';
-import { Field } from './TextField';
+import { Field, useFieldStyles } from './TextField';
 import { Touchable } from './Touchable';
 
 interface Props<Value extends string> {
@@ -29,7 +28,7 @@ export function SelectField<Value extends string>({
   error,
   searchPlaceholder,
 }: Props<Value>) {
-  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
@@ -43,7 +42,7 @@ export function SelectField<Value extends string>({
       <Touchable
         aria-label={`${label}: ${selectedLabel ?? 'not chosen'}`}
         onPress={openSheet}
-        style={styles.control}
+        style={fieldStyles.frame}
       >
         <Text
           variant="bodyLarge"
@@ -68,17 +67,4 @@ export function SelectField<Value extends string>({
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  control: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.button,
-    paddingHorizontal: spacing.lg - 2,
-    borderRadius: radius.md + 2,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised,
-  },
-  value: { flex: 1 },
-}));
+const styles = StyleSheet.create({ value: { flex: 1 } });

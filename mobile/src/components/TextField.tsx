@@ -10,6 +10,7 @@ import {
   typography,
   useTheme,
 } from '../theme';
+import { ErrorText } from './ErrorText';
 import { Column } from './Stack';
 import { Text } from './Text';
 
@@ -21,7 +22,7 @@ interface InputProps extends TextInputProps {
 /** An input with the theme's font, colors and keyboard, and no frame. */
 export function TextInput({ variant = 'bodyLarge', style, ...props }: InputProps) {
   const { colors, scheme } = useTheme();
-  const styles = useStyles();
+  const styles = useFieldStyles();
   // lineHeight is omitted: it shifts single-line text off center on iOS.
   const { fontFamily, fontSize } = typography[variant];
   return (
@@ -45,20 +46,16 @@ interface FieldProps {
 
 /** A label above a control, with its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps) {
-  const message = error || hint;
   return (
     <Column gap="sm">
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
       {children}
-      {message ? (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          color={error ? 'negative' : 'textTertiary'}
-        >
-          {message}
+      <ErrorText message={error} />
+      {hint && !error ? (
+        <Text variant="caption" color="textTertiary">
+          {hint}
         </Text>
       ) : null}
     </Column>
@@ -80,7 +77,7 @@ export function FramedInput({
   style,
   ...props
 }: FramedInputProps) {
-  const styles = useStyles();
+  const styles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
@@ -115,7 +112,7 @@ export function TextField({
   );
 }
 
-const useStyles = createStyles((colors) => ({
+export const useFieldStyles = createStyles((colors) => ({
   input: { color: colors.textPrimary, outlineWidth: 0, outlineStyle: 'solid' },
   frame: {
     flexDirection: 'row',

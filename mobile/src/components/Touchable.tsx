@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -9,6 +10,9 @@ import {
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
+
+/** VoiceOver has no trait for "tab", so it would not announce a tab as pressable. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** A pressable with the app's pressed and disabled feedback. Its default role is "button". */
 export function Touchable({ style, disabled, ...props }: Props) {

@@ -1,10 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { createStyles, sizes, spacing } from '../theme';
 import type { Option } from './SegmentedControl';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 interface Props<Value extends string> {
   options: readonly Option<Value>[];
@@ -18,6 +19,7 @@ const MAX_STRETCHED_TAB_COUNT = 4;
 /** Full-bleed tabs. They scroll sideways when they overflow, keeping the selected one visible. */
 export function UnderlineTabs<Value extends string>({ options, value, onChange }: Props<Value>) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const scrollView = useRef<ScrollView>(null);
   const tabOffsets = useRef(new Map<Value, number>());
 
@@ -40,12 +42,13 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
           return (
             <Touchable
               key={option.value}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
               onLayout={(event) => tabOffsets.current.set(option.value, event.nativeEvent.layout.x)}
               style={[
                 styles.tab,
+                isNarrow && styles.narrowTab,
                 options.length <= MAX_STRETCHED_TAB_COUNT && styles.stretched,
                 isSelected && styles.selected,
               ]}
@@ -70,6 +73,12 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     borderBottomWidth: 2,
     borderColor: 'transparent',
+  },
+  // Leaves part of the next tab visible, which shows that the bar scrolls.
+  narrowTab: {
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs + 1,
   },
   stretched: { flexGrow: 1, alignItems: 'center' },
   selected: { borderColor: colors.primary },

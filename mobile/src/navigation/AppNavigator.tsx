@@ -3,7 +3,8 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 
-import { type Account, usePaidDataReset } from '../api/account';
+import type { Account } from '../api/account';
+import { PaidDataGuard } from '../api/PaidDataGuard';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { PushListener } from '../screens/alerts/PushListener';
 import { AnalystsScreen } from '../screens/analysts/AnalystsScreen';
@@ -43,7 +44,6 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export function AppNavigator({ account }: { account: Account }) {
-  usePaidDataReset(account.tier);
   return (
     <>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -77,6 +77,7 @@ export function AppNavigator({ account }: { account: Account }) {
           <Stack.Screen name="OrderTicket" component={OrderTicketScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <PaidDataGuard tier={account.tier} />
       <PushListener />
       <PurchaseRecovery />
     </>

@@ -1,7 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 
+import { useApi } from '../api/SessionProvider';
+import { Text } from '../components/Text';
 import {
   buildAccount,
   buildCompanyDetail,
@@ -9,7 +12,7 @@ import {
   buildFavoriteList,
 } from '../testing/builders';
 import { emitChange, renderWithProviders, setOnline } from '../testing/render';
-import { failWith, NETWORK_FAILURE } from '../testing/server';
+import { failWith, NETWORK_FAILURE, PENDING } from '../testing/server';
 import { storedItems } from '../testing/storage';
 import { RootNavigator } from './RootNavigator';
 
@@ -108,12 +111,69 @@ describe('a 401 response', () => {
     expect(screen.queryByText('AAPL')).toBeNull();
   });
 
+  it('dismisses the delivered notifications for session_expired', async () => {
+    const { services } = await renderHomeThenFailWith('session_expired');
+
+    await waitFor(() => expect(services.push.dismissNotifications).toHaveBeenCalledTimes(1));
+  });
+
   it('keeps the session for broker_connection_expired', async () => {
     const { server } = await renderHomeThenFailWith('broker_connection_expired');
 
     await waitFor(() => expect(server.getRequests('GET /favorites')).toHaveLength(2));
     expect(storedItems.get('session-token')).toBe('test-token');
     expect(screen.getByText('AAPL')).toBeVisible();
+  });
+});
+
+describe('cached paid data', () => {
+  function PaidProbe() {
+    const api = useApi();
+    const { data } = useQuery({
+      queryKey: ['targets'],
+      queryFn: () => api.get('/probe'),
+      meta: { isPaid: true },
+    });
+    return <Text>{data ?? 'no data'}</Text>;
+  }
+
+  async function renderSubscriber(entitlement = {}) {
+    const result = await renderWithProviders(
+      <>
+        <RootNavigator />
+        <PaidProbe />
+      </>,
+      {
+        account: { tier: 'subscriber' },
+        responses: {
+          'GET /probe': 'paid data',
+          'GET /entitlements': { items: [{ active: true, productId: 'plus', ...entitlement }] },
+        },
+      },
+    );
+    await screen.findByText('paid data');
+    await waitFor(() => expect(storedItems.get('query-cache')).toContain('productId'));
+    return result;
+  }
+
+  it('is dropped when the subscription lapses', async () => {
+    const { server } = await renderSubscriber();
+    server.setResponses({ 'GET /me': buildAccount({ tier: 'free' }), 'GET /probe': PENDING });
+
+    await emitChange('me');
+
+    expect(await screen.findByText('no data')).toBeVisible();
+  });
+
+  it.each([
+    [false, 'no data'],
+    [true, 'paid data'],
+  ])('offline after expiresAt, with willRenew %s, shows "%s"', async (willRenew, expectedText) => {
+    await renderSubscriber({ expiresAt: '2026-12-08T22:00:00Z', willRenew });
+
+    await setOnline(false);
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
   });
 });
 

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconComponent } from '../components/Icon';
 import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { TAB_ROLE, Touchable } from '../components/Touchable';
 import { createStyles, fonts, radius, spacing } from '../theme';
 import type { TabParamList } from './routes';
 
@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={route.name}
             aria-selected={isFocused}
             onPress={handlePress}

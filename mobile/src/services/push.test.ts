@@ -41,6 +41,16 @@ it('has no registration when the prompt is refused', async () => {
   expect(await createPushService().register()).toBeNull();
 });
 
+it('reads one refusal as denied although Android could ask again', async () => {
+  const permission = { granted: false, canAskAgain: true } as never;
+  notifications.requestPermissionsAsync.mockResolvedValue(permission);
+  notifications.getPermissionsAsync.mockResolvedValue(permission);
+
+  await createPushService().register();
+
+  expect(await createPushService().getPermissionStatus()).toBe('denied');
+});
+
 it('delivers and clears the notification that started the app', () => {
   const data = { alertId: 'alert-1', ticker: 'AAPL' };
   const response = { notification: { request: { content: { data } } } };

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import Storage from 'expo-sqlite/kv-store';
 import { Linking, Platform } from 'react-native';
 
 export type PushPermissionStatus = 'granted' | 'denied' | 'undetermined';
@@ -23,16 +24,20 @@ export interface PushService {
    */
   onOpen(handler: (notification: OpenedNotification) => void): () => void;
   openSystemSettings(): Promise<void>;
+  /** Removes the delivered notifications from the system tray. */
+  dismissNotifications(): Promise<void>;
 }
 
 /** The server sends the same id with each FCM message. */
 const ANDROID_CHANNEL_ID = 'alerts';
+const REFUSAL_STORAGE_KEY = 'push-permission-refused';
 
 async function getPermissionStatus(): Promise<PushPermissionStatus> {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted) return 'granted';
-  // Android 13 reports "denied" before the first request, so `status` cannot tell the two apart.
-  return canAskAgain ? 'undetermined' : 'denied';
+  // Android 13 reports the same `status` and `canAskAgain` before and after the first refusal.
+  const wasRefused = (await Storage.getItemAsync(REFUSAL_STORAGE_KEY)) !== null;
+  return canAskAgain && !wasRefused ? 'undetermined' : 'denied';
 }
 
 async function register(): Promise<PushRegistration | null> {
@@ -44,7 +49,10 @@ async function register(): Promise<PushRegistration | null> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  if (!(await Notifications.requestPermissionsAsync()).granted) return null;
+  if (!(await Notifications.requestPermissionsAsync()).granted) {
+    await Storage.setItemAsync(REFUSAL_STORAGE_KEY, 'true');
+    return null;
+  }
   return { token: (await Notifications.getDevicePushTokenAsync()).data, platform };
 }
 
@@ -77,5 +85,6 @@ export function createPushService(): PushService {
     register,
     onOpen,
     openSystemSettings: () => Linking.openSettings(),
+    dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
   };
 }

@@ -31,7 +31,6 @@ const OTHER_ROUTES = [
   ...Object.keys(appLinking.config?.screens ?? {}),
   'Article',
   'BrokerAuthorization',
-  'Search',
   'News',
   'Timeline',
   'Portfolio',
@@ -95,7 +94,7 @@ export async function renderScreen(
     return { name: route?.name, params: route?.params };
   }
 
-  return { ...result, getCurrentRoute };
+  return { ...result, navigation, getCurrentRoute };
 }
 
 /** Renders a section or a component inside a Screen. */

@@ -20,6 +20,7 @@ export function buildServices({ push, billing, ...overrides }: ServiceOverrides 
       register: jest.fn(async () => null),
       onOpen: jest.fn(() => () => undefined),
       openSystemSettings: jest.fn(async () => undefined),
+      dismissNotifications: jest.fn(async () => undefined),
       ...push,
     } as PushService,
     billing: {

@@ -3,7 +3,7 @@ import Storage from 'expo-sqlite/kv-store';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { type Colors, type ColorScheme, palettes } from './colors';
@@ -53,6 +53,11 @@ export function ThemeProvider({ initialPreference, children }: Props) {
   useEffect(() => {
     void setBackgroundColorAsync(palettes[scheme].background);
   }, [scheme]);
+
+  // Native UI, such as the share sheet and Android's navigation bar, follows the override too.
+  useEffect(() => {
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   return (
     <ThemeContext value={theme}>

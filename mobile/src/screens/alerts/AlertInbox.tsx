@@ -11,7 +11,6 @@ import {
 import { useIsOnline } from '../../api/network';
 import { getPageItems } from '../../api/paging';
 import { useInvalidate } from '../../api/refresh';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { SectionTitle } from '../../components/Section';
@@ -58,18 +57,16 @@ export function AlertInbox({ hasAlerts, onChooseAlerts }: Props) {
         )
       }
       empty={
-        <Card>
-          <EmptyState
-            icon={Bell}
-            title="No alerts yet"
-            message={
-              hasAlerts
-                ? 'When something changes at a company you follow, it will appear here.'
-                : 'Hear when a score moves, analysts change their view or results come in.'
-            }
-            action={{ label: 'Choose alerts', onPress: onChooseAlerts }}
-          />
-        </Card>
+        <EmptyState
+          icon={Bell}
+          title="No alerts yet"
+          message={
+            hasAlerts
+              ? 'When something changes at a company you follow, it will appear here.'
+              : 'Hear when a score moves, analysts change their view or results come in.'
+          }
+          action={{ label: 'Choose alerts', onPress: onChooseAlerts }}
+        />
       }
     />
   );

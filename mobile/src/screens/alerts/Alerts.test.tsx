@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Alert } from '../../api/alerts';
+import { TAB_ROLE } from '../../components/Touchable';
 import type { PushService } from '../../services/push';
 import { buildCompany, buildFavorite, buildFavoriteList, buildPage } from '../../testing/builders';
 import { emitChange, renderComponent, renderScreen, setOnline } from '../../testing/render';
@@ -89,7 +90,7 @@ describe('the companies tab', () => {
     const result = await renderScreen(AlertsScreen, {
       responses: { ...INBOX, 'GET /favorites': buildAlertedFavorites(tickers), ...responses },
     });
-    await result.user.press(screen.getByRole('tab', { name: 'Companies' }));
+    await result.user.press(screen.getByRole(TAB_ROLE, { name: 'Companies' }));
     return result;
   }
 

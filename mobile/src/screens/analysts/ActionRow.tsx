@@ -2,7 +2,7 @@ import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Equal from 'lucide-react-native/icons/equal';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { AnalystAction } from '../../api/analysts';
 import { IconTile } from '../../components/Icon';
@@ -10,6 +10,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatPercentChange, getChangeColor } from '../../format/number';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import { describeAction, describeRecord, formatActionDate, formatTarget } from './analystText';
@@ -21,9 +22,6 @@ const ACTION_ICONS = {
   maintain: { icon: Equal, color: 'textTertiary' },
 } as const;
 
-/** The narrowest window, in font-scaled points, that leaves room for the icon. */
-const MIN_ICON_WINDOW_WIDTH = 360;
-
 interface Props {
   action: AnalystAction;
   /** Adds the icon, the size of the change and the firm's record. */
@@ -31,7 +29,7 @@ interface Props {
 }
 
 export function ActionRow({ action, isDetailed = false }: Props) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const date = formatActionDate(action.date, useNow());
   const { firm, firmRecord } = action;
   const targets = listTargets(action);
@@ -51,9 +49,7 @@ export function ActionRow({ action, isDetailed = false }: Props) {
       gap="md"
       style={styles.row}
     >
-      {isDetailed && width / fontScale >= MIN_ICON_WINDOW_WIDTH && (
-        <IconTile size={32} {...ACTION_ICONS[action.action]} />
-      )}
+      {isDetailed && !isNarrow && <IconTile size={32} {...ACTION_ICONS[action.action]} />}
       <Column fill gap="xs">
         <Row gap="sm" align={isDetailed ? 'flex-start' : 'center'}>
           <Column fill>

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { AnalystAction, AnalystHistory, AnalystSummary } from '../../api/analysts';
+import { TAB_ROLE } from '../../components/Touchable';
 import { buildPage, FRESH } from '../../testing/builders';
 import { emitChange, renderComponent, renderScreen } from '../../testing/render';
 import { failWith, type RecordedRequest, type Responses } from '../../testing/server';
@@ -160,7 +161,7 @@ describe('screen', () => {
   test('requests the selected range', async () => {
     const { user, server } = await renderDetail();
 
-    await user.press(await screen.findByRole('tab', { name: '5Y' }));
+    await user.press(await screen.findByRole(TAB_ROLE, { name: '5Y' }));
 
     expect(server.getRequests(HISTORY_ROUTE).at(-1)?.query).toEqual({ range: '5Y' });
   });
@@ -170,7 +171,7 @@ describe('screen', () => {
       [ACTIONS_ROUTE]: ({ query }: RecordedRequest) => buildPage(query.action ? [] : [UPGRADE]),
     });
 
-    await user.press(await screen.findByRole('tab', { name: 'Downgrades' }));
+    await user.press(await screen.findByRole(TAB_ROLE, { name: 'Downgrades' }));
 
     expect(await screen.findByText('No downgrades')).toBeOnTheScreen();
   });

@@ -48,15 +48,15 @@ const EMPTY_TITLES: Record<Filter, string> = {
 export function AnalystsScreen({ route }: ScreenProps<'Analysts'>) {
   const { ticker } = route.params;
   const query = useAnalystSummaryQuery(ticker);
-  const refresh = useInvalidate('analysts');
+  const refreshAnalysts = useInvalidate('analysts');
   const summary = query.data;
   const isCovered = summary && (hasTargetsOrRatings(summary) || summary.latestActions.length > 0);
   return (
     <Screen testID="analysts-screen" header={<Header title={`${ticker} analysts`} />}>
       {isCovered ? (
-        <Coverage summary={summary} onRefresh={refresh} />
+        <Coverage summary={summary} onRefresh={refreshAnalysts} />
       ) : (
-        <ScrollContent onRefresh={refresh}>
+        <ScrollContent onRefresh={refreshAnalysts}>
           <QueryBoundary query={query} skeleton={<ConsensusSkeleton />}>
             {() => <NoCoverage ticker={ticker} />}
           </QueryBoundary>
@@ -117,13 +117,11 @@ function Coverage({ summary, onRefresh }: CoverageProps) {
       renderItem={(action) => <ActionRow action={action} isDetailed />}
       onRefresh={onRefresh}
       empty={
-        <Card>
-          <EmptyState
-            icon={ListFilter}
-            title={EMPTY_TITLES[filter]}
-            action={filter === 'all' ? undefined : showAll}
-          />
-        </Card>
+        <EmptyState
+          icon={ListFilter}
+          title={EMPTY_TITLES[filter]}
+          action={filter === 'all' ? undefined : showAll}
+        />
       }
     />
   );

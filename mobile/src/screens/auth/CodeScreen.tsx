@@ -23,10 +23,10 @@ export function CodeScreen({ route }: AuthScreenProps<'Code'>) {
   const showToast = useShowToast();
   const refusal = getRefusalMessage(verifyCode.error);
 
-  function submit(completeCode: string) {
+  function submitCode(completeCode: string) {
     verifyCode.mutate(
       { email, code: completeCode },
-      { onError: (error) => offerRetry(error, () => submit(completeCode)) },
+      { onError: (error) => offerRetry(error, () => submitCode(completeCode)) },
     );
   }
 
@@ -34,7 +34,7 @@ export function CodeScreen({ route }: AuthScreenProps<'Code'>) {
     if (nextCode === code || verifyCode.isPending) return;
     setCode(nextCode);
     verifyCode.reset();
-    if (nextCode.length === CODE_LENGTH) submit(nextCode);
+    if (nextCode.length === CODE_LENGTH) submitCode(nextCode);
   }
 
   function resendCode() {
@@ -55,7 +55,7 @@ export function CodeScreen({ route }: AuthScreenProps<'Code'>) {
           label="Continue"
           isDisabled={code.length < CODE_LENGTH}
           isLoading={verifyCode.isPending}
-          onPress={() => submit(code)}
+          onPress={() => submitCode(code)}
         />
       }
     >

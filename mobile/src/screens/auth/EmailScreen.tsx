@@ -17,11 +17,11 @@ export function EmailScreen({ navigation }: AuthScreenProps<'Email'>) {
   const offerRetry = useRetryToast();
   const email = text.trim();
 
-  function submit() {
+  function submitEmail() {
     if (email === '' || requestCode.isPending) return;
     requestCode.mutate(email, {
       onSuccess: () => navigation.navigate('Code', { email }),
-      onError: (error) => offerRetry(error, submit),
+      onError: (error) => offerRetry(error, submitEmail),
     });
   }
 
@@ -33,7 +33,7 @@ export function EmailScreen({ navigation }: AuthScreenProps<'Email'>) {
           label="Send code"
           isDisabled={email === ''}
           isLoading={requestCode.isPending}
-          onPress={submit}
+          onPress={submitEmail}
         />
       }
     >
@@ -49,7 +49,7 @@ export function EmailScreen({ navigation }: AuthScreenProps<'Email'>) {
           setText(nextText);
           if (requestCode.isError) requestCode.reset();
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitEmail}
         error={
           hasErrorCode(requestCode.error, 'validation_error')
             ? 'Enter an email address like you@example.com.'

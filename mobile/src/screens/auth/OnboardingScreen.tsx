@@ -16,7 +16,8 @@ export function OnboardingScreen() {
   const signOut = useSignOutMutation();
   return (
     <ScrollScreen
-      footer={<Button label="Get started" isLoading={form.isSaving} onPress={form.submit} />}
+      footerVariant="bar"
+      footer={<Button label="Get started" isLoading={form.isSaving} onPress={form.submitProfile} />}
     >
       <Row justify="space-between" style={styles.bar}>
         <Wordmark />

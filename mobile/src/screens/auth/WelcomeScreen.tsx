@@ -1,7 +1,7 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useSession } from '../../api/SessionProvider';
 import { Button } from '../../components/Button';
@@ -14,6 +14,9 @@ import { Text } from '../../components/Text';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { ScoreIllustration } from './ScoreIllustration';
+
+/** The font-scaled window height below which the content scrolls under the footer. */
+const MIN_FITTING_HEIGHT = 700;
 
 const VALUE_POINTS = [
   {
@@ -35,9 +38,11 @@ const VALUE_POINTS = [
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const { hasExpired } = useSession();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollScreen
       contentStyle={styles.content}
+      footerVariant={height / fontScale < MIN_FITTING_HEIGHT ? 'bar' : 'plain'}
       footer={
         <>
           {hasExpired && <Notice message="Your session has ended. Please sign in again." />}

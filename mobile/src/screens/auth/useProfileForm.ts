@@ -56,7 +56,7 @@ export function useProfileForm({
     });
   }
 
-  function submit() {
+  function submitProfile() {
     setWasSubmitted(true);
     if (errors.displayName || values.country === null) {
       playHaptic('error');
@@ -75,7 +75,7 @@ export function useProfileForm({
     isSaving: saveProfile.isPending,
     isSaved: saveProfile.isSuccess,
     changeValues,
-    submit,
+    submitProfile,
   };
 }
 

@@ -10,6 +10,7 @@ import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
+import { isWebUrl } from '../../services/webView';
 
 const REDIRECT_URI = 'fourscore://broker-callback';
 const ALLOWED_ORIGINS = ['https://*', 'http://*', 'fourscore://*'];
@@ -24,6 +25,7 @@ export function BrokerAuthorizationScreen({
   const bottomInset = useBottomInset();
   const [progress, setProgress] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
+  const [pageUrl, setPageUrl] = useState(authorizationUrl);
 
   function interceptRedirect({ url }: { url: string }): boolean {
     if (!url.startsWith(REDIRECT_URI)) return !url.startsWith('fourscore:');
@@ -38,7 +40,7 @@ export function BrokerAuthorizationScreen({
         {brokerName}
       </Text>
       <Text variant="figureTiny" color="textTertiary" numberOfLines={1} ellipsizeMode="head">
-        {new URL(authorizationUrl).hostname}
+        {new URL(pageUrl).hostname}
       </Text>
     </>
   );
@@ -61,6 +63,7 @@ export function BrokerAuthorizationScreen({
             source={{ uri: authorizationUrl }}
             originWhitelist={ALLOWED_ORIGINS}
             onShouldStartLoadWithRequest={interceptRedirect}
+            onNavigationStateChange={({ url }) => isWebUrl(url) && setPageUrl(url)}
             onLoadProgress={({ nativeEvent }) => setProgress(nativeEvent.progress)}
             onError={() => setHasFailed(true)}
             onHttpError={({ nativeEvent }) =>

@@ -56,6 +56,16 @@ describe('linking', () => {
     expect(getCurrentRoute()).toEqual({ name: 'LinkBroker', params: { code: 'a/b', state: 's' } });
   });
 
+  test('the header shows the host of the current page', async () => {
+    await renderScreen(BrokerAuthorizationScreen, { params: AUTHORIZATION });
+
+    fireEvent(screen.getByTestId('web-view'), 'navigationStateChange', {
+      url: 'https://login.other.test/password',
+    });
+
+    expect(screen.getByText('login.other.test')).toBeOnTheScreen();
+  });
+
   test('a page that fails to load can be retried', async () => {
     const { user } = await renderScreen(BrokerAuthorizationScreen, { params: AUTHORIZATION });
     fireEvent(screen.getByTestId('web-view'), 'error');

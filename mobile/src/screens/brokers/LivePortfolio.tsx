@@ -12,6 +12,7 @@ import { QueryFallback } from '../../components/QueryBoundary';
 import { ScrollContent } from '../../components/Screen';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
+import { TAB_ROLE } from '../../components/Touchable';
 import { radius, spacing } from '../../theme';
 import { AccountBalance } from './AccountBalance';
 import { formatAccountId } from './connectionText';
@@ -39,7 +40,7 @@ export function LivePortfolio() {
           {connections.map(({ id, brokerName, accountId }) => (
             <Chip
               key={id}
-              role="tab"
+              role={TAB_ROLE}
               label={`${brokerName.split(' ')[0]} ${formatAccountId(accountId)}`}
               isSelected={id === connection?.id}
               onPress={() => selectConnection(id)}

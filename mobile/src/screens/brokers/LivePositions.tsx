@@ -1,16 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { LiveAccount } from '../../api/connections';
 import { Card, ListCard } from '../../components/Card';
-import { CompanyRow } from '../../components/CompanyRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/Section';
 import { useShowToast } from '../../components/Toast';
-import { formatCount, formatMoney, formatPercentChange, getChangeColor } from '../../format/number';
+import { useOpenSearch } from '../../hooks/useOpenSearch';
+import { PositionRow } from '../portfolio/PositionRow';
 
 export function LivePositions({ account, isStale }: { account: LiveAccount; isStale: boolean }) {
-  const navigation = useNavigation();
+  const openSearch = useOpenSearch();
   const showToast = useShowToast();
   return (
     <Section title="Positions" asOf={account.asOf} isStale={isStale}>
@@ -21,19 +20,17 @@ export function LivePositions({ account, isStale }: { account: LiveAccount; isSt
             title="No positions in this account"
             action={{
               label: 'Find a company',
-              onPress: () => navigation.navigate('Tabs', { screen: 'Search' }),
+              onPress: openSearch,
             }}
           />
         </Card>
       ) : (
         <ListCard>
-          {account.positions.map(({ ticker, company, qty, marketValue, gainPct }) => (
-            <CompanyRow
+          {account.positions.map(({ ticker, company, ...position }) => (
+            <PositionRow
               key={ticker}
               company={company ?? { ticker, name: ticker }}
-              subtitle={formatCount(qty, 'share')}
-              value={formatMoney(marketValue)}
-              detail={{ text: formatPercentChange(gainPct), color: getChangeColor(gainPct) }}
+              position={position}
               onPress={
                 company
                   ? undefined

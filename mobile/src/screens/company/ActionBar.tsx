@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CompanySummary } from '../../api/companies';
-import { OFFLINE_MESSAGE } from '../../api/errorMessages';
 import { useIsOnline } from '../../api/network';
 import { Button } from '../../components/Button';
+import { OfflineCaption } from '../../components/OfflineCaption';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { TradingMode } from '../../navigation/routes';
@@ -21,9 +21,10 @@ export function ActionBar({ company: { ticker, lastPrice } }: { company: Company
 
   return (
     <>
-      {!canTrade && (
+      <OfflineCaption />
+      {isOnline && !canTrade && (
         <Text variant="caption" color="textTertiary" align="center">
-          {isOnline ? 'You can trade this company once it has a price.' : OFFLINE_MESSAGE}
+          You can trade this company once it has a price.
         </Text>
       )}
       <Row gap="sm" align="stretch">

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
 import type { CompanyDetail } from '../../api/companies';
+import { TAB_ROLE } from '../../components/Touchable';
 import {
   buildCompanyDetail,
   buildFavorite,
@@ -90,7 +91,7 @@ describe('chart', () => {
     const points = [{ date: '2021-12-08', close: 107.18 }, ...POINTS];
     server.setResponses({ 'GET /companies/AAPL/prices': buildHistory('5Y', points) });
 
-    await user.press(screen.getByRole('tab', { name: '5Y' }));
+    await user.press(screen.getByRole(TAB_ROLE, { name: '5Y' }));
 
     expect(await screen.findByText('5Y +100.0%')).toBeOnTheScreen();
   });
@@ -100,7 +101,7 @@ describe('chart', () => {
     await screen.findByTestId('line-graph');
     await setOnline(false);
 
-    await user.press(screen.getByRole('tab', { name: '5Y' }));
+    await user.press(screen.getByRole(TAB_ROLE, { name: '5Y' }));
 
     expect(await screen.findByText('This range will load when you reconnect.')).toBeOnTheScreen();
   });
@@ -133,7 +134,7 @@ describe('scrolling', () => {
 
     scrollPage(900);
 
-    expect(screen.getByRole('tab', { name: 'Analysts' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Analysts' })).toBeSelected();
     expect(within(screen.getByTestId('collapsed-price')).getByText('$214.36')).toBeOnTheScreen();
   });
 });
@@ -213,7 +214,7 @@ describe('unusual companies', () => {
 
     expect(await screen.findByText('Delisted on Oct 28, 2022')).toBeOnTheScreen();
     expect(screen.getByText('Last traded · Oct 27, 2022')).toBeOnTheScreen();
-    expect(screen.queryByRole('tab', { name: 'Score' })).not.toBeOnTheScreen();
+    expect(screen.queryByRole(TAB_ROLE, { name: 'Score' })).not.toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Trade' })).not.toBeOnTheScreen();
   });
 

@@ -6,11 +6,13 @@ import { Header } from '../../components/Header';
 import { QueryFallback } from '../../components/QueryBoundary';
 import { ScrollScreen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
+import { useOpenSearch } from '../../hooks/useOpenSearch';
 import type { ScreenProps } from '../../navigation/routes';
 import { CompanyPage } from './CompanyPage';
 import { CompanySkeleton } from './CompanySkeleton';
 
-export function CompanyScreen({ route, navigation }: ScreenProps<'Company'>) {
+export function CompanyScreen({ route }: ScreenProps<'Company'>) {
+  const openSearch = useOpenSearch();
   const { ticker } = route.params;
   const query = useCompanyQuery(ticker);
   const company = useCompanySummary(ticker);
@@ -25,7 +27,7 @@ export function CompanyScreen({ route, navigation }: ScreenProps<'Company'>) {
         message="Check the ticker, or search by the company's name."
         action={{
           label: 'Search companies',
-          onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
+          onPress: openSearch,
         }}
       />
     </Column>

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { CompanyEarnings, EarningsQuarter } from '../../api/earnings';
+import { TAB_ROLE } from '../../components/Touchable';
 import {
   buildCompany,
   buildFavorite,
@@ -89,7 +90,7 @@ describe('section', () => {
   test('switches to revenue', async () => {
     const { user } = await renderSection();
 
-    await user.press(await screen.findByRole('tab', { name: 'Revenue' }));
+    await user.press(await screen.findByRole(TAB_ROLE, { name: 'Revenue' }));
 
     expect(screen.getByText('Beat 0 of 1')).toBeOnTheScreen();
     expect(screen.getByText('$11.88B')).toBeOnTheScreen();
@@ -135,7 +136,7 @@ describe('screen', () => {
   test('explains a metric without estimates', async () => {
     const { user } = await renderDetail();
 
-    await user.press(await screen.findByRole('tab', { name: 'Revenue' }));
+    await user.press(await screen.findByRole(TAB_ROLE, { name: 'Revenue' }));
 
     expect(screen.getByText(/had no estimates to compare with/)).toBeOnTheScreen();
   });

@@ -28,7 +28,7 @@ export function EarningsScreen({ route, navigation }: ScreenProps<'Earnings'>) {
   const { ticker } = route.params;
   const [metric, setMetric] = useState<Metric>('eps');
   const query = useEarningsQuery(ticker);
-  const refresh = useInvalidate('earnings');
+  const refreshEarnings = useInvalidate('earnings');
   const header = (
     <>
       <Header
@@ -50,7 +50,7 @@ export function EarningsScreen({ route, navigation }: ScreenProps<'Earnings'>) {
     <ScrollScreen
       testID="earnings-screen"
       header={header}
-      onRefresh={refresh}
+      onRefresh={refreshEarnings}
       contentStyle={styles.content}
     >
       <QueryBoundary query={query} skeleton={<EarningsSkeleton />}>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 
@@ -12,6 +11,7 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { SkeletonRows } from '../../components/Skeleton';
+import { useOpenSearch } from '../../hooks/useOpenSearch';
 import { FAVORITE_ORDER_OPTIONS, type FavoriteOrder, sortFavorites } from './favoriteOrder';
 
 /** A long list is revealed in steps, so that the sections below it stay within reach. */
@@ -72,7 +72,7 @@ function FavoriteRows({ favorites }: { favorites: Favorite[] }) {
 }
 
 function NoFavorites() {
-  const navigation = useNavigation();
+  const openSearch = useOpenSearch();
   return (
     <Card>
       <EmptyState
@@ -81,7 +81,7 @@ function NoFavorites() {
         message="Star a company to see its price and score here."
         action={{
           label: 'Search companies',
-          onPress: () => navigation.navigate('Tabs', { screen: 'Search' }),
+          onPress: openSearch,
         }}
       />
     </Card>

@@ -16,10 +16,17 @@ import { FavoritesSection } from './FavoritesSection';
 import { MarketStatusPill, SimulatedDataLabel } from './MarketStatus';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
-  const refresh = useInvalidate('favorites', 'market', 'stats', 'earnings', 'news', 'alerts');
+  const refreshSections = useInvalidate(
+    'favorites',
+    'market',
+    'stats',
+    'earnings',
+    'news',
+    'alerts',
+  );
   return (
     <ScrollScreen
-      onRefresh={refresh}
+      onRefresh={refreshSections}
       header={
         <Row justify="space-between" style={styles.header}>
           <Wordmark />

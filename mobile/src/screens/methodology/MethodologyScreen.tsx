@@ -21,14 +21,14 @@ const TOPICS = [
 
 export function MethodologyScreen({ route }: ScreenProps<'Methodology'>) {
   const [topicName, setTopicName] = useState(route.params?.topic);
-  const refresh = useInvalidate('stats', 'market');
+  const refreshStatistics = useInvalidate('stats', 'market');
   const topic = TOPICS.find(({ value }) => value === topicName) ?? TOPICS[0];
   return (
     <Screen header={<Header title="Methodology" />}>
       <UnderlineTabs options={TOPICS} value={topic.value} onChange={setTopicName} />
       <ScrollContent
         key={topic.value}
-        onRefresh={refresh}
+        onRefresh={refreshStatistics}
         contentStyle={{ paddingTop: spacing.lg }}
       >
         <topic.Content />

@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { useReportedPostsQuery } from '../../api/moderation';
+import { useIsOnline } from '../../api/network';
 import { getPageItems } from '../../api/paging';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
@@ -13,6 +14,7 @@ import { PostSkeleton } from '../timeline/PostCard';
 import { ReportedPostCard } from './ReportedPostCard';
 
 export function ModerationScreen() {
+  const isOnline = useIsOnline();
   const query = useReportedPostsQuery();
   const postCount = getPageItems(query.data).length;
   return (
@@ -24,13 +26,16 @@ export function ModerationScreen() {
         getKey={({ post }) => post.id}
         renderItem={(item) => <ReportedPostCard key={item.post.id} reportedPost={item} />}
         header={
-          postCount > 0 && (
+          query.data &&
+          (postCount > 0 || !isOnline) && (
             <>
-              <OfflineNotice />
-              <SectionTitle
-                title={`${postCount}${query.hasNextPage ? '+' : ''} to review`}
-                note="Oldest first"
-              />
+              <OfflineNotice fetchedAt={query.dataUpdatedAt} />
+              {postCount > 0 && (
+                <SectionTitle
+                  title={`${postCount}${query.hasNextPage ? '+' : ''} to review`}
+                  note="Oldest first"
+                />
+              )}
             </>
           )
         }

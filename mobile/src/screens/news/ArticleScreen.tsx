@@ -4,7 +4,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Share from 'lucide-react-native/icons/share';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OFFLINE_MESSAGE } from '../../api/errorMessages';
@@ -18,14 +18,19 @@ import { Screen, useBottomInset } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/Toast';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useShare } from '../../hooks/useShare';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
+import { isWebUrl, type WebViewHandle } from '../../services/webView';
 
 const PROGRESS_HEIGHT = 2;
 const INITIAL_PROGRESS = 0.1;
 
-const isWebUrl = (url: string) => /^https?:\/\//i.test(url);
+/** iOS also reports subframes, and consent dialogs and embeds load theirs from these schemes. */
+function isAllowedRequest({ url, isTopFrame }: { url: string; isTopFrame?: boolean }): boolean {
+  return isWebUrl(url) || (isTopFrame === false && /^(about|blob|data):/i.test(url));
+}
 
 /** A 401 or 403 is not a failure: publishers send their subscription page with it. */
 const isFailureStatus = (status: number) => status === 404 || status === 410 || status >= 500;
@@ -74,13 +79,18 @@ function WebPage({ url }: { url: string }) {
   const bottomInset = useBottomInset();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [hasFailed, setHasFailed] = useState(false);
+  const [canGoBack, setCanGoBack] = useState(false);
+  const webView = useRef<WebViewHandle>(null);
 
-  function retry() {
+  useBackButton(canGoBack && !hasFailed, () => webView.current?.goBack());
+
+  function reloadPage() {
+    setCanGoBack(false);
     setProgress(INITIAL_PROGRESS);
     setHasFailed(false);
   }
 
-  if (hasFailed) return <PageError url={url} onRetry={retry} />;
+  if (hasFailed) return <PageError url={url} onRetry={reloadPage} />;
   return (
     <Column fill style={{ paddingBottom: bottomInset }}>
       <View style={styles.progress}>
@@ -91,10 +101,14 @@ function WebPage({ url }: { url: string }) {
         )}
       </View>
       <WebView
-        source={{ uri: url }}
+        ref={webView}
+        // Release builds block cleartext pages on both platforms.
+        source={{ uri: url.replace(/^http:/i, 'https:') }}
         // Every navigation reaches the handler, so none is passed on to another app.
         originWhitelist={['*']}
-        onShouldStartLoadWithRequest={(request) => isWebUrl(request.url)}
+        setSupportMultipleWindows={false}
+        onShouldStartLoadWithRequest={isAllowedRequest}
+        onNavigationStateChange={(state) => setCanGoBack(state.canGoBack)}
         onLoadProgress={({ nativeEvent }) => setProgress(nativeEvent.progress)}
         onLoadEnd={() => setProgress(1)}
         onError={() => setHasFailed(true)}

@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useImperativeHandle } from 'react';
+import { BackHandler, Share, View } from 'react-native';
 
 import type { NewsItem } from '../../api/news';
+import { TAB_ROLE } from '../../components/Touchable';
 import { buildCompany, buildPage } from '../../testing/builders';
 import { emitChange, renderComponent, renderScreen } from '../../testing/render';
 import { failWith, type RecordedRequest } from '../../testing/server';
@@ -63,10 +65,10 @@ describe('News', () => {
       query.scope === 'favorites' ? buildNews() : buildNews(1),
     );
 
-    await user.press(screen.getByRole('tab', { name: 'Favourites' }));
+    await user.press(screen.getByRole(TAB_ROLE, { name: 'Favourites' }));
     await user.press(await screen.findByRole('button', { name: 'Search companies' }));
 
-    expect(getCurrentRoute().name).toBe('Search');
+    expect(getCurrentRoute()).toEqual({ name: 'Tabs', params: { screen: 'Search' } });
   });
 
   it('loads on Retry after an error', async () => {
@@ -121,6 +123,37 @@ describe('Article', () => {
     const results = urls.map((url) => getWebView().props.onShouldStartLoadWithRequest({ url }));
 
     expect(results).toEqual([true, true, false, false]);
+  });
+
+  it('allows about: in a subframe only', async () => {
+    await renderArticle();
+
+    const results = [false, true].map((isTopFrame) =>
+      getWebView().props.onShouldStartLoadWithRequest({ url: 'about:srcdoc', isTopFrame }),
+    );
+
+    expect(results).toEqual([true, false]);
+  });
+
+  it('loads an http link over https', async () => {
+    await renderArticle('http://news.test/1');
+
+    expect(getWebView()).toHaveProp('source', { uri: 'https://news.test/1' });
+  });
+
+  it("goes back a page on Android's Back", async () => {
+    const goBack = jest.fn();
+    function WebView({ ref, ...props }) {
+      useImperativeHandle(ref, () => ({ goBack }));
+      return <View testID="web-view" {...props} />;
+    }
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderScreen(ArticleScreen, { params: ARTICLE, services: { WebView } });
+    fireEvent(getWebView(), 'navigationStateChange', { url: ARTICLE.url, canGoBack: true });
+
+    act(() => void addListener.mock.lastCall[1]());
+
+    expect(goBack).toHaveBeenCalledTimes(1);
   });
 
   it('loads the page again on Retry', async () => {

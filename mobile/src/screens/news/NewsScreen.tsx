@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { type Option, SegmentedControl } from '../../components/SegmentedControl';
-import type { TabScreenProps } from '../../navigation/routes';
+import { useOpenSearch } from '../../hooks/useOpenSearch';
 import { NewsList } from './NewsList';
 
 type Scope = 'all' | 'favorites';
@@ -18,10 +18,11 @@ const SCOPES: Option<Scope>[] = [
   { value: 'favorites', label: 'Favourites' },
 ];
 
-export function NewsScreen({ navigation }: TabScreenProps<'News'>) {
+export function NewsScreen() {
+  const openSearch = useOpenSearch();
   const [scope, setScope] = useState<Scope>('all');
   const favoriteCount = useFavoritesQuery().data?.items.length;
-  const refresh = useInvalidate('news');
+  const refreshNews = useInvalidate('news');
 
   function renderEmptyState() {
     if (scope === 'all') {
@@ -30,7 +31,7 @@ export function NewsScreen({ navigation }: TabScreenProps<'News'>) {
           icon={Newspaper}
           title="No stories yet"
           message="Headlines appear here as they are published."
-          action={{ label: 'Check again', onPress: refresh }}
+          action={{ label: 'Check again', onPress: refreshNews }}
         />
       );
     }
@@ -39,7 +40,7 @@ export function NewsScreen({ navigation }: TabScreenProps<'News'>) {
         icon={Star}
         title="Follow companies to see their news"
         message="Tap the star on a company and its stories appear here."
-        action={{ label: 'Search companies', onPress: () => navigation.navigate('Search') }}
+        action={{ label: 'Search companies', onPress: openSearch }}
       />
     ) : (
       <EmptyState

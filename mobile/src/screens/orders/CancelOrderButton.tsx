@@ -5,7 +5,7 @@ import { useIsOnline } from '../../api/network';
 import { type Order, useCancelOrderMutation } from '../../api/orders';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { OfflineCaption } from './OfflineCaption';
+import { OfflineCaption } from '../../components/OfflineCaption';
 
 export function CancelOrderButton({ order }: { order: Order }) {
   const isOnline = useIsOnline();
@@ -19,7 +19,7 @@ export function CancelOrderButton({ order }: { order: Order }) {
 
   return (
     <>
-      {!isOnline && <OfflineCaption />}
+      <OfflineCaption />
       <Button
         label="Cancel order"
         variant="secondary"

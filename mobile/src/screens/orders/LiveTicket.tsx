@@ -76,11 +76,16 @@ function ConnectedTicket({ company, initialSide, ...accountProps }: Props & Acco
   const form = useOrderForm({ initialSide, lastPrice, funds });
   const review = useOrderReview({
     accountKey: connection.id,
+    ticker,
     submitOrder: async (terms, idempotencyKey) => {
       const request = { ...terms, ticker, connectionId: connection.id, idempotencyKey };
       const order = await orderMutation.mutateAsync(request);
       playHaptic(order.state === 'rejected' ? 'error' : 'success');
-      navigation.dispatch(StackActions.replace('OrderStatus', { orderId: order.id }));
+      // Without `target`, the focused route is replaced, which a notification may have changed.
+      navigation.dispatch({
+        ...StackActions.replace('OrderStatus', { orderId: order.id }),
+        target: navigation.getState()?.key,
+      });
     },
   });
 

@@ -1,6 +1,6 @@
 import { Chip } from '../../components/Chip';
+import { ErrorText } from '../../components/ErrorText';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { AmountInput } from './AmountInput';
 import type { OrderForm } from './useOrderForm';
 
@@ -9,14 +9,6 @@ const PRESETS = [
   { label: '50%', fraction: 0.5 },
   { label: 'Max', fraction: 1 },
 ];
-
-function FieldMessage({ message }: { message: string | undefined }) {
-  return message ? (
-    <Text role="alert" aria-live="polite" variant="label" color="negative" align="center">
-      {message}
-    </Text>
-  ) : null;
-}
 
 /** The quantity, the limit price of a limit order, their errors and the quantity presets. */
 export function OrderFields({ form }: { form: OrderForm }) {
@@ -42,8 +34,10 @@ export function OrderFields({ form }: { form: OrderForm }) {
           />
         )}
       </Row>
-      <FieldMessage message={qtyError} />
-      {limitPriceError !== qtyError && <FieldMessage message={limitPriceError} />}
+      <ErrorText variant="label" align="center" message={qtyError} />
+      {limitPriceError !== qtyError && (
+        <ErrorText variant="label" align="center" message={limitPriceError} />
+      )}
       <Row justify="center" gap="sm">
         {PRESETS.map(({ label, fraction }) => (
           <Chip

@@ -2,13 +2,12 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 
 import { type OrderFilter, useOrdersQuery } from '../../api/orders';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { type Option, SegmentedControl } from '../../components/SegmentedControl';
-import type { ScreenProps } from '../../navigation/routes';
+import { useOpenSearch } from '../../hooks/useOpenSearch';
 import { OrderRow } from './OrderRow';
 
 const FILTER_OPTIONS: Option<OrderFilter>[] = [
@@ -17,7 +16,8 @@ const FILTER_OPTIONS: Option<OrderFilter>[] = [
   { value: 'closed', label: 'Closed' },
 ];
 
-export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) {
+export function OrderHistoryScreen() {
+  const openSearch = useOpenSearch();
   const [filter, setFilter] = useState<OrderFilter>('all');
   const query = useOrdersQuery(filter);
   return (
@@ -28,17 +28,15 @@ export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) 
         renderItem={(order) => <OrderRow order={order} />}
         header={<SegmentedControl options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}
         empty={
-          <Card>
-            <EmptyState
-              icon={ReceiptText}
-              title={filter === 'all' ? 'No orders yet' : `No ${filter} orders`}
-              message="Open a company and tap Trade to place one."
-              action={{
-                label: 'Find a company',
-                onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
-              }}
-            />
-          </Card>
+          <EmptyState
+            icon={ReceiptText}
+            title={filter === 'all' ? 'No orders yet' : `No ${filter} orders`}
+            message="Open a company and tap Trade to place one."
+            action={{
+              label: 'Find a company',
+              onPress: openSearch,
+            }}
+          />
         }
       />
     </Screen>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { OrderDetail } from '../../api/orders';
+import { TAB_ROLE } from '../../components/Touchable';
 import { buildOrder } from '../../testing/brokerBuilders';
 import { buildPage } from '../../testing/builders';
 import { emitChange, renderScreen, setOnline } from '../../testing/render';
@@ -69,7 +70,7 @@ test('the history filters by status', async () => {
   });
   await screen.findByText('Buy 10 AAPL');
 
-  await user.press(screen.getByRole('tab', { name: 'Closed' }));
+  await user.press(screen.getByRole(TAB_ROLE, { name: 'Closed' }));
 
   expect(await screen.findByText('No closed orders')).toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ import {
 } from './orderText';
 import { OrderTimeline } from './OrderTimeline';
 import { OutcomeHeader } from './OutcomeHeader';
-import { RealMoneyTag } from './TicketFrame';
+import { RealMoneyHeaderTag } from './TicketFrame';
 
 const STATE_ICONS: Record<OrderState, IconComponent> = {
   pending: Clock,
@@ -63,7 +63,7 @@ export function OrderStatusScreen({ route, navigation }: ScreenProps<'OrderStatu
   );
   return (
     <ScrollScreen
-      header={<Header title="Order" actions={<RealMoneyTag />} />}
+      header={<Header title="Order" actions={<RealMoneyHeaderTag />} />}
       footer={query.data && renderAction(query.data)}
       onRefresh={() => query.refetch()}
     >

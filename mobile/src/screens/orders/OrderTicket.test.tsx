@@ -1,54 +1,24 @@
-import { screen, type userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
+import { DeviceEventEmitter } from 'react-native';
 
-import { buildConnection, buildLiveAccount, buildOrder } from '../../testing/brokerBuilders';
+import { TAB_ROLE } from '../../components/Touchable';
+import { buildConnection, buildLiveAccount } from '../../testing/brokerBuilders';
 import { buildCompanyDetail } from '../../testing/builders';
-import { renderScreen, setOnline } from '../../testing/render';
-import { failWith, NETWORK_FAILURE, type Responses } from '../../testing/server';
-import { OrderTicketScreen } from './OrderTicketScreen';
+import { pressButton, renderTicket, reviewOrder } from '../../testing/orderTicket';
+import { setOnline } from '../../testing/render';
+import { failWith } from '../../testing/server';
 
-type User = ReturnType<typeof userEvent.setup>;
-
-const TRADE = {
-  id: '1',
-  ticker: 'AAPL',
-  side: 'buy',
-  qty: '10',
-  price: '150.00',
-  amount: '1500.00',
-  executedAt: '2026-12-08T23:00:00Z',
-};
-
-function renderTicket(mode: 'practice' | 'live', responses: Responses = {}) {
-  return renderScreen(OrderTicketScreen, {
-    params: { ticker: 'AAPL', mode },
-    responses: {
-      'GET /companies/AAPL': buildCompanyDetail({ lastPrice: 150 }),
-      'GET /practice': { cash: '100000.00', positions: [] },
-      'POST /practice/trades': TRADE,
-      'GET /connections': { items: [buildConnection()] },
-      'GET /connections/connection-1/account': buildLiveAccount(),
-      'POST /orders': buildOrder(),
-      ...responses,
-    },
-  });
-}
-
-async function pressButton(user: User, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-async function reviewOrder(user: User, qtyText: string) {
-  await user.paste(await screen.findByLabelText('Quantity'), qtyText);
-  await pressButton(user, 'Review order');
-}
-
-function listKeys(requests: { headers: Record<string, unknown> }[]) {
-  return requests.map(({ headers }) => headers['idempotency-key']);
+function emitKeyboardEvent(name: string) {
+  return act(async () =>
+    DeviceEventEmitter.emit(name, { endCoordinates: { screenY: 500, height: 344 } }),
+  );
 }
 
 describe('practice', () => {
+  afterEach(() => emitKeyboardEvent('keyboardDidHide'));
+
   test('a buy is sent only after confirmation, and ends in a receipt', async () => {
     const { user, server } = await renderTicket('practice');
     await reviewOrder(user, '10');
@@ -95,6 +65,22 @@ describe('practice', () => {
     expect(server.getRequests('POST /practice/trades')[0].body).toMatchObject({ qty: '1.5' });
   });
 
+  test.each([
+    ['10', 'Estimated cost $1,500.00', 1],
+    ['1000', 'Insufficient cash', 2],
+  ])(
+    'with the keyboard open, quantity %s puts "%s" in the footer',
+    async (qtyText, expectedText, expectedCount) => {
+      const { user } = await renderTicket('practice');
+      await screen.findByLabelText('Cash available: $100,000.00');
+      await user.paste(screen.getByLabelText('Quantity'), qtyText);
+
+      await emitKeyboardEvent('keyboardDidShow');
+
+      expect(screen.getAllByText(expectedText)).toHaveLength(expectedCount);
+    },
+  );
+
   test('review is disabled offline', async () => {
     await renderTicket('practice');
     await screen.findByLabelText('Cash available: $100,000.00');
@@ -117,7 +103,7 @@ describe('practice', () => {
 describe('live', () => {
   test('a limit order without a price is blocked', async () => {
     const { user } = await renderTicket('live');
-    await user.press(await screen.findByRole('tab', { name: 'Limit' }));
+    await user.press(await screen.findByRole(TAB_ROLE, { name: 'Limit' }));
 
     await reviewOrder(user, '10');
 
@@ -147,35 +133,6 @@ describe('live', () => {
       limitPrice: null,
       confirmed: true,
     });
-  });
-
-  test('a lost response keeps the idempotency key, even through a second review', async () => {
-    const { user, server } = await renderTicket('live', { 'POST /orders': NETWORK_FAILURE });
-    await reviewOrder(user, '10');
-    await pressButton(user, 'Place real order');
-    await screen.findByText(/won't be placed twice/);
-
-    await pressButton(user, 'Edit order');
-    await pressButton(user, 'Review order');
-    await pressButton(user, 'Place real order');
-
-    await screen.findByText(/won't be placed twice/);
-    const keys = listKeys(server.getRequests('POST /orders'));
-    expect(keys).toEqual([expect.any(String), keys[0]]);
-  });
-
-  test('a refused request gets a new idempotency key', async () => {
-    const { user, server } = await renderTicket('live', {
-      'POST /orders': failWith(429, 'rate_limited'),
-    });
-    await reviewOrder(user, '10');
-    await pressButton(user, 'Place real order');
-    await screen.findByText(/Too many tries/);
-
-    await pressButton(user, 'Place real order');
-
-    await screen.findByText(/Too many tries/);
-    expect(new Set(listKeys(server.getRequests('POST /orders'))).size).toBe(2);
   });
 
   test('an expired connection prompts a relink and keeps the draft', async () => {

@@ -21,6 +21,7 @@ export function PracticeTicket({ company, initialSide }: Props) {
   const form = useOrderForm({ initialSide, lastPrice, funds });
   const review = useOrderReview({
     accountKey: 'practice',
+    ticker,
     submitOrder: async ({ side, qty }, idempotencyKey) => {
       await tradeMutation.mutateAsync({ ticker, side, qty, idempotencyKey });
       playHaptic('success');

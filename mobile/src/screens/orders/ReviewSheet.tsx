@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
 
 import { OFFLINE_MESSAGE } from '../../api/errorMessages';
@@ -27,11 +28,16 @@ const LIVE_ORDER_NOTES: Record<OrderType, string> = {
 };
 
 export function ReviewSheet({ mode, company, accountName, review }: Props) {
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { terms } = review;
   if (!terms) return null;
   const isLive = mode === 'live';
   const amount = new Big(terms.qty).times(terms.limitPrice ?? company.lastPrice);
+  const historyAction = {
+    label: 'History',
+    onPress: () => navigation.navigate(isLive ? 'OrderHistory' : 'PracticeHistory'),
+  };
   return (
     <ConfirmSheet
       title={describeOrder(terms, company.ticker)}
@@ -41,6 +47,7 @@ export function ReviewSheet({ mode, company, accountName, review }: Props) {
       isLoading={review.isSubmitting}
       isDisabled={!isOnline}
       error={review.errorMessage ?? (isOnline ? null : OFFLINE_MESSAGE)}
+      errorAction={review.errorMessage && review.isOutcomeUnknown ? historyAction : undefined}
       onConfirm={review.confirmOrder}
       onClose={review.closeReview}
     >

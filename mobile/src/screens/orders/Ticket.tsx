@@ -8,6 +8,7 @@ import { Card, ListCard } from '../../components/Card';
 import { CompanyLogo } from '../../components/CompanyLogo';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { Notice } from '../../components/Notice';
+import { OfflineCaption } from '../../components/OfflineCaption';
 import { type Option, SegmentedControl } from '../../components/SegmentedControl';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -21,7 +22,7 @@ import {
 } from '../../format/number';
 import type { TradingMode } from '../../navigation/routes';
 import { sizes, spacing } from '../../theme';
-import { OfflineCaption } from './OfflineCaption';
+import { KeyboardSummary } from './KeyboardSummary';
 import { OrderFields } from './OrderFields';
 import type { Funds, OrderSide } from './orderRules';
 import { ESTIMATE_LABELS, SIDE_LABELS } from './orderText';
@@ -59,7 +60,8 @@ export function Ticket(props: Props) {
   const cashName = mode === 'live' ? 'Buying power' : 'Cash';
   const footer = (
     <>
-      {!isOnline && <OfflineCaption />}
+      <KeyboardSummary form={form} />
+      <OfflineCaption />
       {blockingAction || (
         <Button
           label="Review order"

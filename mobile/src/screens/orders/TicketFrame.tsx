@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Header } from '../../components/Header';
 import { ScrollScreen } from '../../components/Screen';
@@ -17,11 +17,20 @@ export function RealMoneyTag() {
   return <Tag label="Real money" color="warning" variant="solid" />;
 }
 
+/** Inset, because Header's padding is sized for icon buttons. */
+export function RealMoneyHeaderTag() {
+  return (
+    <View style={styles.headerTag}>
+      <RealMoneyTag />
+    </View>
+  );
+}
+
 /** The screen of every ticket state. Its header says whether the money is real. */
 export function TicketFrame({ mode, footer, children }: Props) {
   const header =
     mode === 'live' ? (
-      <Header leading="close" title="Live trade" actions={<RealMoneyTag />} />
+      <Header leading="close" title="Live trade" actions={<RealMoneyHeaderTag />} />
     ) : (
       <Header leading="close" title="Practice trade" />
     );
@@ -32,4 +41,7 @@ export function TicketFrame({ mode, footer, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.sm, paddingTop: 0 } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingTop: 0 },
+  headerTag: { marginRight: spacing.xs },
+});

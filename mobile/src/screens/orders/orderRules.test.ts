@@ -8,10 +8,10 @@ const GERMAN = { decimalSeparator: ',', digitGroupingSeparator: '.' };
 const FRENCH = { decimalSeparator: ',', digitGroupingSeparator: '\u202f' };
 const FUNDS = { cash: '1000.00', heldQty: '2.5' };
 
-function evaluate(draft: Partial<OrderDraft>, lastPrice = 0.1) {
+function evaluate(draft: Partial<OrderDraft>, separators = US) {
   return evaluateDraft(
     { side: 'buy', type: 'market', qtyText: '1', limitPriceText: '', ...draft },
-    { lastPrice, funds: FUNDS, separators: US },
+    { lastPrice: 0.1, funds: FUNDS, separators },
   );
 }
 
@@ -22,6 +22,12 @@ test.each([
   ['5.', US, '5'],
   ['1,5', GERMAN, '1.5'],
   ['1.234,56', GERMAN, '1234.56'],
+  ['150.25', GERMAN, '150.25'],
+  ['0.500', GERMAN, '0.5'],
+  ['2.1250', GERMAN, '2.125'],
+  ['1.234.567', GERMAN, '1234567'],
+  ['1.5', FRENCH, '1.5'],
+  ['2.125', US, '2.125'],
   ['1 234,5', FRENCH, '1234.5'],
 ])('parses %s exactly', (text, separators, expected) => {
   expect(parseDecimalInput(text, separators)?.toFixed()).toBe(expected);
@@ -29,8 +35,9 @@ test.each([
 
 test.each([
   ['1,5', US],
-  ['1.5', GERMAN],
-  ['0.500', GERMAN],
+  ['2.125', GERMAN],
+  ['2.125', FRENCH],
+  ['1.23.4', GERMAN],
   ['1.2.3', US],
   ['1.234,5', US],
   ['1e3', US],
@@ -38,6 +45,13 @@ test.each([
   ['.', US],
 ])('refuses %s instead of misreading it', (text, separators) => {
   expect(parseDecimalInput(text, separators)).toBeNull();
+});
+
+test('an ambiguous point is an error that offers both readings', () => {
+  const { terms, qtyError } = evaluate({ qtyText: '2.125' }, GERMAN);
+
+  expect(terms).toBeUndefined();
+  expect(qtyError?.message).toBe('Enter it as 2125 or 2,125');
 });
 
 test('a fifth decimal place is an error and is not rounded', () => {

@@ -1,7 +1,12 @@
 import Big from 'big.js';
 
 import type { Schemas } from '../../api/client';
-import { formatDecimalInput, parseDecimalInput, type Separators } from './decimalInput';
+import {
+  formatDecimalInput,
+  isAmbiguousInput,
+  parseDecimalInput,
+  type Separators,
+} from './decimalInput';
 
 export type OrderSide = Schemas['TradeSide'];
 export type OrderType = Schemas['OrderType'];
@@ -53,6 +58,10 @@ function hasMorePlaces(value: Big, placeCount: number): boolean {
 
 function parseField(text: string, name: string, separators: Separators): ParsedField {
   if (text.trim() === '') return { error: { message: `Enter a ${name}`, isIncomplete: true } };
+  if (isAmbiguousInput(text, separators)) {
+    const readings = ['', ','].map((separator) => text.trim().replace('.', separator));
+    return { error: { message: `Enter it as ${readings.join(' or ')}`, isIncomplete: true } };
+  }
   const value = parseDecimalInput(text, separators);
   if (value === null) {
     const example = formatDecimalInput(new Big('12.5'), separators);

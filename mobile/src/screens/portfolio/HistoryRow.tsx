@@ -8,6 +8,7 @@ import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatDate } from '../../format/date';
 import { formatCount, formatMoney, formatPrice, formatQuantity } from '../../format/number';
+import { formatExactMoney } from '../orders/orderText';
 
 function describeEntry({ kind, company, qty, price, qtyChange }: PracticeEntry) {
   const { ticker } = company;
@@ -18,8 +19,10 @@ function describeEntry({ kind, company, qty, price, qtyChange }: PracticeEntry) 
       return { title: `Bought ${ticker}`, subtitle: pricedShares };
     case 'sell':
       return { title: `Sold ${ticker}`, subtitle: pricedShares };
-    case 'dividend':
-      return { title: `${ticker} dividend`, subtitle: pricedShares };
+    case 'dividend': {
+      const amountPerShare = formatExactMoney(price && new Big(price).toFixed());
+      return { title: `${ticker} dividend`, subtitle: `${shares} at ${amountPerShare}` };
+    }
     case 'spinoff':
       return { title: `${ticker} spin-off, paid in cash`, subtitle: pricedShares };
     case 'delisting':

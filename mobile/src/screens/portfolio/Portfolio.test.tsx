@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
 
 import type { PracticePortfolio } from '../../api/practice';
 import { buildPage } from '../../testing/builders';
@@ -89,7 +90,31 @@ it('dates the cached total and disables reset offline', async () => {
   await setOnline(false);
 
   expect(screen.getByText('As of Dec 8')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: "You're offline." })).toBeDisabled();
+  expect(screen.getByRole('button', RESET_BUTTON)).toBeDisabled();
+  expect(screen.getByText("You're offline.")).toBeOnTheScreen();
+});
+
+it('plays no success haptic for a failed reset', async () => {
+  const { user } = await renderPortfolio(
+    {},
+    { 'POST /practice/reset': failWith(503, 'service_unavailable') },
+  );
+  await user.press(await screen.findByRole('button', RESET_BUTTON));
+
+  await user.press(screen.getByRole('button', { name: 'Reset' }));
+
+  await screen.findByText(/briefly unavailable/);
+  expect(Haptics.notificationAsync).not.toHaveBeenCalled();
+});
+
+it('shows a dividend per share without trailing zeros', async () => {
+  const dividend = buildPracticeEntry({ kind: 'dividend', price: '0.2100' });
+
+  await renderScreen(PracticeHistoryScreen, {
+    responses: { 'GET /practice/history': buildPage([dividend]) },
+  });
+
+  expect(await screen.findByText('10 shares at $0.21')).toBeOnTheScreen();
 });
 
 it('describes a split by the share counts before and after', async () => {

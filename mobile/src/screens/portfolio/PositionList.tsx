@@ -3,13 +3,14 @@ import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { PracticePortfolio } from '../../api/practice';
 import { Card, ListCard } from '../../components/Card';
-import { CompanyRow } from '../../components/CompanyRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/Section';
-import { formatCount, formatMoney, formatPercentChange, getChangeColor } from '../../format/number';
+import { useOpenSearch } from '../../hooks/useOpenSearch';
+import { PositionRow } from './PositionRow';
 
 export function PositionList({ portfolio }: { portfolio: PracticePortfolio }) {
   const navigation = useNavigation();
+  const openSearch = useOpenSearch();
   const { positions, startedAt } = portfolio;
   const historyAction = { label: 'History', onPress: () => navigation.navigate('PracticeHistory') };
   return (
@@ -22,20 +23,14 @@ export function PositionList({ portfolio }: { portfolio: PracticePortfolio }) {
             message="Pick a company and tap Practice trade. The cash is virtual, the prices are the market's."
             action={{
               label: 'Find a company',
-              onPress: () => navigation.navigate('Tabs', { screen: 'Search' }),
+              onPress: openSearch,
             }}
           />
         </Card>
       ) : (
         <ListCard>
-          {positions.map(({ company, qty, marketValue, gainPct }) => (
-            <CompanyRow
-              key={company.ticker}
-              company={company}
-              subtitle={formatCount(qty, 'share')}
-              value={formatMoney(marketValue)}
-              detail={{ text: formatPercentChange(gainPct), color: getChangeColor(gainPct) }}
-            />
+          {positions.map(({ company, ...position }) => (
+            <PositionRow key={company.ticker} company={company} position={position} />
           ))}
         </ListCard>
       )}

@@ -5,10 +5,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import type { ScreenProps } from '../../navigation/routes';
+import { useOpenSearch } from '../../hooks/useOpenSearch';
 import { HistoryRow } from './HistoryRow';
 
-export function PracticeHistoryScreen({ navigation }: ScreenProps<'PracticeHistory'>) {
+export function PracticeHistoryScreen() {
+  const openSearch = useOpenSearch();
   return (
     <Screen header={<Header title="Practice history" />}>
       <PagedList
@@ -22,7 +23,7 @@ export function PracticeHistoryScreen({ navigation }: ScreenProps<'PracticeHisto
             message="Your trades, dividends and splits will be listed here."
             action={{
               label: 'Find a company',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
+              onPress: openSearch,
             }}
           />
         }

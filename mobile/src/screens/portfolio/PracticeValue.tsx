@@ -78,6 +78,6 @@ export function PracticeValue({ portfolio, values }: Props) {
 const styles = StyleSheet.create({
   chart: { marginHorizontal: -spacing.lg },
   converted: { marginTop: spacing.xs },
-  // Today's rate does not apply to a past value. The line keeps its height so the chart stays put.
+  // Today's rate does not apply to a past value. The line keeps its height to avoid a layout shift.
   hidden: { opacity: 0 },
 });

@@ -1,11 +1,12 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 
-import { getErrorMessage, OFFLINE_MESSAGE } from '../../api/errorMessages';
+import { getErrorMessage } from '../../api/errorMessages';
 import { useIsOnline } from '../../api/network';
 import { usePracticeResetMutation } from '../../api/practice';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { OfflineCaption } from '../../components/OfflineCaption';
 import { formatMoney } from '../../format/number';
 import { playHaptic } from '../../services/haptics';
 
@@ -15,8 +16,12 @@ export function ResetButton({ startingCash }: { startingCash: string }) {
   const reset = usePracticeResetMutation();
 
   function confirmReset() {
-    playHaptic('success');
-    reset.mutate(undefined, { onSuccess: () => setIsConfirming(false) });
+    reset.mutate(undefined, {
+      onSuccess: () => {
+        playHaptic('success');
+        setIsConfirming(false);
+      },
+    });
   }
 
   function cancelReset() {
@@ -26,8 +31,9 @@ export function ResetButton({ startingCash }: { startingCash: string }) {
 
   return (
     <>
+      <OfflineCaption />
       <Button
-        label={isOnline ? 'Reset practice account' : OFFLINE_MESSAGE}
+        label="Reset practice account"
         variant="ghost"
         size="compact"
         icon={RotateCcw}

@@ -30,7 +30,7 @@ export function FactorsScreen({ route, navigation }: ScreenProps<'Factors'>) {
   const { ticker, factor } = route.params;
   const [tab, setTab] = useState<Tab>(factor ?? 'overview');
   const query = useFactorsQuery(ticker);
-  const refresh = useInvalidate('scores');
+  const refreshScores = useInvalidate('scores');
   const header = (
     <>
       <Header title={`${ticker} score`} />
@@ -56,7 +56,7 @@ export function FactorsScreen({ route, navigation }: ScreenProps<'Factors'>) {
   );
   return (
     <Screen testID="factors-screen" header={header}>
-      <ScrollContent key={tab} onRefresh={refresh} contentStyle={styles.content}>
+      <ScrollContent key={tab} onRefresh={refreshScores} contentStyle={styles.content}>
         <QueryBoundary
           query={query}
           skeleton={<ScoreSkeleton />}

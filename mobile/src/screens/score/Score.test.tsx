@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../components/Touchable';
 import { buildAccount, buildCompany, FRESH } from '../../testing/builders';
 import { emitChange, renderComponent, renderScreen } from '../../testing/render';
 import {
@@ -177,7 +178,7 @@ describe('FactorsScreen', () => {
   it("shows a metric's value and median on its factor's tab", async () => {
     const { user } = await renderFactors();
 
-    await user.press(await screen.findByRole('tab', { name: 'Quality' }));
+    await user.press(await screen.findByRole(TAB_ROLE, { name: 'Quality', selected: false }));
 
     expect(screen.getByText('Compared with Technology')).toBeOnTheScreen();
     expect(screen.getByText('25.3%')).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { ScoreGauge } from '../../components/ScoreGauge';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { getScoreBand } from '../../format/score';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
 interface Props {
   score: number | null;

@@ -2,7 +2,6 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import { StyleSheet } from 'react-native';
 
 import { type RankedCompany, type RankingFilters, useRankingsQuery } from '../../api/rankings';
-import { Card } from '../../components/Card';
 import { CompanyRow } from '../../components/CompanyRow';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
@@ -65,21 +64,19 @@ export function Rankings({ filters, onChangeFilters }: Props) {
         </Column>
       }
       empty={
-        <Card>
-          {isFiltered ? (
-            <EmptyState
-              icon={ListFilter}
-              title="No company fits these filters."
-              action={{ label: 'Clear filters', onPress: () => onChangeFilters({ order }) }}
-            />
-          ) : (
-            <EmptyState
-              icon={ListFilter}
-              title="Nothing to rank yet."
-              message="Scores are updated after each trading day."
-            />
-          )}
-        </Card>
+        isFiltered ? (
+          <EmptyState
+            icon={ListFilter}
+            title="No company fits these filters."
+            action={{ label: 'Clear filters', onPress: () => onChangeFilters({ order }) }}
+          />
+        ) : (
+          <EmptyState
+            icon={ListFilter}
+            title="Nothing to rank yet."
+            message="Scores are updated after each trading day."
+          />
+        )
       }
     />
   );

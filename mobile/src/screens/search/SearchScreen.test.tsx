@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../components/Touchable';
 import { buildCompany, buildPage } from '../../testing/builders';
 import { renderScreen, setOnline } from '../../testing/render';
 import { failWith } from '../../testing/server';
@@ -80,7 +81,7 @@ it('searches cached companies while offline', async () => {
 it('shows the score change in the rising ranking', async () => {
   const { user } = await renderSearch();
 
-  await user.press(screen.getByRole('tab', { name: 'Rising' }));
+  await user.press(screen.getByRole(TAB_ROLE, { name: 'Rising' }));
 
   expect(await screen.findByText('+9 pts')).toBeVisible();
 });

@@ -6,7 +6,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 
 import { useDeleteAccountMutation, useIsSubscriber } from '../../api/account';
-import { getErrorMessage, OFFLINE_MESSAGE } from '../../api/errorMessages';
+import { getErrorMessage } from '../../api/errorMessages';
 import { useIsOnline } from '../../api/network';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
@@ -14,6 +14,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header, PageTitle } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { OfflineCaption } from '../../components/OfflineCaption';
 import { ScrollScreen } from '../../components/Screen';
 
 const CONSEQUENCES = [
@@ -36,21 +37,20 @@ export function DeleteAccountScreen() {
   return (
     <ScrollScreen
       header={<Header />}
+      footerVariant="bar"
       footer={
-        <Button
-          label={isOnline ? 'Delete my account' : OFFLINE_MESSAGE}
-          variant="danger"
-          isDisabled={!isOnline}
-          onPress={() => setIsConfirming(true)}
-        />
+        <>
+          <OfflineCaption />
+          <Button
+            label="Delete my account"
+            variant="danger"
+            isDisabled={!isOnline}
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
       }
     >
       <PageTitle title="Delete account" subtitle="This removes the following, for good." />
-      <ListCard>
-        {CONSEQUENCES.map((consequence) => (
-          <ListRow key={consequence.title} {...consequence} />
-        ))}
-      </ListCard>
       {isSubscriber && (
         <Notice
           tone="warning"
@@ -58,9 +58,18 @@ export function DeleteAccountScreen() {
           message="Cancel it in your App Store or Google Play account, or restore it later to a new account."
         />
       )}
+      <ListCard>
+        {CONSEQUENCES.map((consequence) => (
+          <ListRow key={consequence.title} {...consequence} />
+        ))}
+      </ListCard>
       <ConfirmSheet
         title="Delete your account?"
-        message="This can't be undone."
+        message={
+          isSubscriber
+            ? "This can't be undone, and it doesn't cancel your subscription."
+            : "This can't be undone."
+        }
         confirmLabel="Delete for good"
         isDestructive
         isOpen={isConfirming}

@@ -2,11 +2,11 @@ import { type NavigationAction, usePreventRemove } from '@react-navigation/nativ
 import { useEffect, useState } from 'react';
 
 import { useAccountQuery } from '../../api/account';
-import { OFFLINE_MESSAGE } from '../../api/errorMessages';
 import { useIsOnline } from '../../api/network';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header } from '../../components/Header';
+import { OfflineCaption } from '../../components/OfflineCaption';
 import { ScrollScreen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { ProfileFields } from '../auth/ProfileFields';
@@ -28,12 +28,15 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
     <ScrollScreen
       header={<Header title="Profile" />}
       footer={
-        <Button
-          label={isOnline ? 'Save' : OFFLINE_MESSAGE}
-          isLoading={form.isSaving}
-          isDisabled={!isOnline || !form.isDirty}
-          onPress={form.submit}
-        />
+        <>
+          <OfflineCaption />
+          <Button
+            label="Save"
+            isLoading={form.isSaving}
+            isDisabled={!isOnline || !form.isDirty}
+            onPress={form.submitProfile}
+          />
+        </>
       }
     >
       <ProfileFields form={form} />

@@ -14,6 +14,7 @@ import { Section } from '../../components/Section';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useCollapsedTitle } from '../../hooks/useCollapsedTitle';
 import type { ScreenProps } from '../../navigation/routes';
 import { LegalLinks } from '../paywall/LegalLinks';
 import { AccountCard } from './AccountCard';
@@ -21,8 +22,9 @@ import { PreferencesCard } from './PreferencesCard';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { headerTitle, onScroll } = useCollapsedTitle('Settings');
   return (
-    <ScrollScreen header={<Header />}>
+    <ScrollScreen header={<Header title={headerTitle} />} onScroll={onScroll}>
       <PageTitle title="Settings" />
       <QueryBoundary query={useAccountQuery()} skeleton={<SkeletonRows count={6} />}>
         {(account) => (

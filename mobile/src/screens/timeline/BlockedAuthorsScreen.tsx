@@ -21,12 +21,12 @@ export function BlockedAuthorsScreen() {
   const isOnline = useIsOnline();
   const query = useBlockedAuthorsQuery();
   return (
-    <Screen testID="blocked-authors-screen" header={<Header title="Blocked authors" />}>
+    <Screen testID="blocked-authors-screen" header={<Header title="Blocked people" />}>
       <PagedList
         query={query}
         getKey={(author) => author.authorId}
         renderItem={(author) => <BlockedAuthorRow key={author.authorId} author={author} />}
-        header={!isOnline && query.data && <OfflineNotice />}
+        header={!isOnline && query.data && <OfflineNotice fetchedAt={query.dataUpdatedAt} />}
         skeleton={<SkeletonRows count={3} />}
         empty={
           <EmptyState

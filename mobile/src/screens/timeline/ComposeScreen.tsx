@@ -10,6 +10,7 @@ import { useIsOnline } from '../../api/network';
 import { useCreatePostMutation } from '../../api/posts';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { ErrorText } from '../../components/ErrorText';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -66,9 +67,7 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>) {
         />
       )}
       {excessLength > 0 && (
-        <Text role="alert" variant="caption" color="negative">
-          Remove {formatCount(excessLength, 'character')} to post.
-        </Text>
+        <ErrorText message={`Remove ${formatCount(excessLength, 'character')} to post.`} />
       )}
       <Row gap="md">
         <Row fill>

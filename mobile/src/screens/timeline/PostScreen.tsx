@@ -22,7 +22,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
         {(post) =>
           post ? (
             <>
-              <OfflineNotice />
+              <OfflineNotice fetchedAt={query.dataUpdatedAt} />
               <PostCard post={post} onOpenMenu={openMenu} isExpanded />
               {post.company && (
                 <Section title="In this post" asOf={post.company.updatedAt}>

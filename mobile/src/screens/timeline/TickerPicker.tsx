@@ -1,8 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { type CompanySummary, useCompanySearchQuery } from '../../api/companies';
 import { useFavoritesQuery } from '../../api/favorites';
@@ -15,6 +13,7 @@ import { ScrollContent } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Section } from '../../components/Section';
 import { SkeletonRows } from '../../components/Skeleton';
+import { useSearchText } from '../../hooks/useSearchText';
 import { spacing } from '../../theme';
 
 interface Props {
@@ -23,7 +22,6 @@ interface Props {
   onSelect: (ticker: string) => void;
 }
 
-const SEARCH_DEBOUNCE_MS = 300;
 const MAX_FAVORITE_COUNT = 20;
 
 export function TickerPicker({ isOpen, onClose, onSelect }: Props) {
@@ -35,8 +33,7 @@ export function TickerPicker({ isOpen, onClose, onSelect }: Props) {
 }
 
 function CompanySearch({ onSelect }: Pick<Props, 'onSelect'>) {
-  const [text, setText] = useState('');
-  const [searchText] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
+  const { text, setText, searchText } = useSearchText();
   const query = useCompanySearchQuery(searchText);
   const favorites = useFavoritesQuery().data?.items.slice(0, MAX_FAVORITE_COUNT) ?? [];
 

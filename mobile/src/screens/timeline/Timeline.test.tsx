@@ -42,7 +42,7 @@ async function renderTimeline(responses: Responses = {}, overrides: Partial<Post
 }
 
 describe('Timeline', () => {
-  it('shows a like before the server answers', async () => {
+  it('shows a like before the server responds', async () => {
     const { user } = await renderTimeline({ 'PUT /posts/p1/like': PENDING });
 
     await user.press(getButton('Like, 4 likes'));
@@ -234,4 +234,23 @@ it.each(['Hide', 'Dismiss'])("sends a moderator's %s decision", async (label) =>
 
   await screen.findByText('Nothing to review');
   expect(server.getRequests(route)[0]?.body).toEqual({ decision: label.toLowerCase() });
+});
+
+it.each([
+  ['Post', PostScreen, { 'GET /posts/p1': POST }, POST.text],
+  ['Blocked people', BlockedAuthorsScreen, { 'GET /blocks': buildPage([POST]) }, 'Grace'],
+  [
+    'Moderation',
+    ModerationScreen,
+    { 'GET /moderation/reports': buildPage([]) },
+    'Nothing to review',
+  ],
+])('dates the cached content of %s offline', async (_, component, responses, loadedText) => {
+  await renderScreen(component, { params: { postId: 'p1' }, responses });
+  await screen.findByText(loadedText);
+  const onlineCount = screen.queryAllByText(/^As of /).length;
+
+  await setOnline(false);
+
+  expect(screen.getAllByText(/^As of /)).toHaveLength(onlineCount + 1);
 });

@@ -44,7 +44,7 @@ export function TimelineScreen({ navigation }: TabScreenProps<'Timeline'>) {
         getKey={(post) => post.id}
         renderItem={(post) => <PostCard post={post} onOpenMenu={openMenu} />}
         describeNewItems={(count) => formatCount(count, 'new post')}
-        isShownAtOnce={(post) => post.isOwn}
+        isRevealedImmediately={(post) => post.isOwn}
         header={!isOnline && query.data && <OfflineNotice asOf={query.data.pages[0]?.asOf} />}
         skeleton={<PostSkeleton count={4} />}
         empty={

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ListCard } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
@@ -17,7 +17,10 @@ interface Props {
   rows: TableRow[];
 }
 
+const LABEL_WIDTH = 74;
+
 export function FigureTable({ rowHeading, columnHeadings, rows }: Props) {
+  const labelStyle = { width: LABEL_WIDTH * useWindowDimensions().fontScale };
   return (
     <ListCard>
       <Row aria-hidden gap="xs" align="flex-end" style={styles.row}>
@@ -27,7 +30,7 @@ export function FigureTable({ rowHeading, columnHeadings, rows }: Props) {
             variant="footnote"
             color="textTertiary"
             align={index > 0 ? 'right' : 'left'}
-            style={index > 0 ? styles.cell : styles.label}
+            style={index > 0 ? styles.cell : labelStyle}
           >
             {heading}
           </Text>
@@ -47,7 +50,7 @@ export function FigureTable({ rowHeading, columnHeadings, rows }: Props) {
           gap="xs"
           style={styles.row}
         >
-          <Column style={styles.label}>
+          <Column style={labelStyle}>
             <Text variant="figureSmall">{label}</Text>
             {caption ? (
               <Text variant="footnote" color="textTertiary">
@@ -76,6 +79,5 @@ export function FigureTable({ rowHeading, columnHeadings, rows }: Props) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md - 2 },
-  label: { width: 74 },
   cell: { flex: 1 },
 });

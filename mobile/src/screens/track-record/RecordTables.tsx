@@ -2,7 +2,7 @@ import type { BandStatistics } from '../../api/scores';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { formatMoney, formatPercent, getChangeColor } from '../../format/number';
-import { useIsNarrowWindow } from '../score/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { FigureTable } from './FigureTable';
 import {
   describePartialYear,

@@ -20,9 +20,10 @@ import { StatTile } from '../../components/StatTile';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
 import { formatCompactMoney, formatMoney } from '../../format/number';
+import { useCollapsedTitle } from '../../hooks/useCollapsedTitle';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { ScreenProps } from '../../navigation/routes';
 import { radius } from '../../theme';
-import { useIsNarrowWindow } from '../score/useIsNarrowWindow';
 import { BandReturns } from './BandReturns';
 import { RiskTable, YearTable } from './RecordTables';
 import {
@@ -33,8 +34,9 @@ import {
 } from './trackRecordText';
 
 export function TrackRecordScreen({ navigation }: ScreenProps<'TrackRecord'>) {
+  const { headerTitle, onScroll } = useCollapsedTitle('Track record');
   const query = useBandStatisticsQuery();
-  const refresh = useInvalidate('stats');
+  const refreshStatistics = useInvalidate('stats');
   const openMethodology = () => navigation.navigate('Methodology', { topic: 'record' });
   const notFound = (
     <EmptyState
@@ -49,10 +51,12 @@ export function TrackRecordScreen({ navigation }: ScreenProps<'TrackRecord'>) {
       testID="track-record-screen"
       header={
         <Header
+          title={headerTitle}
           actions={<IconButton icon={Info} label="Methodology" onPress={openMethodology} />}
         />
       }
-      onRefresh={refresh}
+      onRefresh={refreshStatistics}
+      onScroll={onScroll}
     >
       <PageTitle
         title="Track record"
