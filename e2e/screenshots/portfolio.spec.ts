@@ -16,6 +16,7 @@ test('practice portfolio', async ({ page, openApp, network, capture }) => {
   await page.getByRole('button', { name: 'Back' }).click();
 
   await network.goOffline();
+  await page.getByRole('button', { name: 'Reset practice account' }).scrollIntoViewIfNeeded();
   await capture('portfolio-offline');
 });
 

@@ -7,6 +7,7 @@ import { usePracticeResetMutation } from '../../api/practice';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { OfflineCaption } from '../../components/OfflineCaption';
+import { Column } from '../../components/Stack';
 import { formatMoney } from '../../format/number';
 import { playHaptic } from '../../services/haptics';
 
@@ -30,7 +31,7 @@ export function ResetButton({ startingCash }: { startingCash: string }) {
   }
 
   return (
-    <>
+    <Column>
       <OfflineCaption />
       <Button
         label="Reset practice account"
@@ -51,6 +52,6 @@ export function ResetButton({ startingCash }: { startingCash: string }) {
         onConfirm={confirmReset}
         onClose={cancelReset}
       />
-    </>
+    </Column>
   );
 }

@@ -178,7 +178,7 @@ describe('FactorsScreen', () => {
   it("shows a metric's value and median on its factor's tab", async () => {
     const { user } = await renderFactors();
 
-    await user.press(await screen.findByRole(TAB_ROLE, { name: 'Quality', selected: false }));
+    await user.press((await screen.findAllByRole(TAB_ROLE, { name: 'Quality' }))[0]);
 
     expect(screen.getByText('Compared with Technology')).toBeOnTheScreen();
     expect(screen.getByText('25.3%')).toBeOnTheScreen();

@@ -50,7 +50,7 @@ export function DeleteAccountScreen() {
         </>
       }
     >
-      <PageTitle title="Delete account" subtitle="This removes the following, for good." />
+      <PageTitle title="Delete account" subtitle="This removes your data for good." />
       {isSubscriber && (
         <Notice
           tone="warning"
