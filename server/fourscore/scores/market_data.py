@@ -4,12 +4,12 @@ from datetime import date, timedelta
 from typing import Any
 
 import polars as pl
-from sqlalchemy import ColumnElement, Select, select, true
+from sqlalchemy import ColumnElement, Select, select, true, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from fourscore.companies.closes import read_closes
 from fourscore.companies.market_models import BenchmarkLevel, IndexMember
-from fourscore.companies.models import Company, CorporateAction, Price
+from fourscore.companies.models import Company, CorporateAction, CorporateActionType, Price
 from fourscore.companies.research_models import Fundamentals
 from fourscore.core.frames import read_frame
 from fourscore.quant.filings import MAX_FILING_AGE
@@ -17,6 +17,8 @@ from fourscore.quant.panel import MarketData, Panel, build_panel
 
 # Covers a year of sessions, and every corporate action since the oldest usable period end.
 _PRICE_HISTORY = MAX_FILING_AGE + timedelta(days=7)
+# A report is restated for the spin-offs during its twelve months.
+_SPINOFF_HISTORY = timedelta(days=366)
 # A usable report is compared with the reports of the three years before it.
 _FILING_HISTORY = timedelta(days=3 * 366 + 31)
 _DTYPES: dict[str, type[pl.DataType]] = {
@@ -43,9 +45,21 @@ def _load_panel(company_ids: Select[int] | None, first_date: date, last_date: da
     prices = read_closes(is_included(Price.company_id) & Price.date.between(first_date, last_date))
     if prices.is_empty():
         return None
+    is_earlier_spinoff = (
+        (CorporateAction.type == CorporateActionType.SPINOFF)
+        & (CorporateAction.ex_date >= first_date - _SPINOFF_HISTORY)
+        & (CorporateAction.ex_date < first_date)
+    )
+    spinoff_keys = select(CorporateAction.company_id, CorporateAction.ex_date).where(
+        is_included(CorporateAction.company_id), is_earlier_spinoff
+    )
+    spinoff_closes = select(Price.company_id, Price.date, Price.close).where(
+        tuple_(Price.company_id, Price.date).in_(spinoff_keys)
+    )
     companies = select(Company.id.label("company_id"), Company.sector, Company.delisted_on)
     actions = select(CorporateAction.__table__).where(
-        is_included(CorporateAction.company_id), CorporateAction.ex_date >= first_date
+        is_included(CorporateAction.company_id),
+        (CorporateAction.ex_date >= first_date) | is_earlier_spinoff,
     )
     fundamentals = select(Fundamentals.__table__).where(
         is_included(Fundamentals.company_id),
@@ -54,7 +68,7 @@ def _load_panel(company_ids: Select[int] | None, first_date: date, last_date: da
     return build_panel(
         MarketData(
             companies=_read_rows(companies.where(is_included(Company.id))),
-            prices=prices,
+            prices=pl.concat([_read_rows(spinoff_closes), prices]),
             actions=_read_rows(actions),
             fundamentals=_read_rows(fundamentals),
             index_members=_read_rows(select(IndexMember.__table__)),

@@ -5,9 +5,11 @@ import pytest
 from sqlalchemy import delete, func, select, update
 
 from fourscore.companies.market_models import BenchmarkLevel, FeedState, IndexMember
-from fourscore.companies.models import Company, Price
+from fourscore.companies.models import Company, CorporateAction, Price
 from fourscore.core.database import db
 from fourscore.core.frames import write_frame
+from fourscore.quant.metrics import compute_metrics
+from fourscore.scores.market_data import load_company_panel, load_member_panel
 from fourscore.scores.models import Score, ScoreDay
 from fourscore.scores.service import update_scores
 from fourscore.scores.track_record import update_track_record
@@ -139,6 +141,20 @@ def test_factor_detail_has_the_value_and_the_sector_median(market, subscriber_cl
     expected = sector_reports["net_income_ttm"] / sector_reports["total_assets"]
     assert quality["metrics"][0]["value"] == pytest.approx(expected[0])
     assert quality["metrics"][0]["median"] == pytest.approx(expected.median())
+
+
+def test_daily_metrics_match_the_backtest_fifteen_months_after_a_spinoff(market):
+    session = date(2018, 7, 31)
+    db.session.add(
+        CorporateAction(company_id=5, ex_date=date(2017, 4, 10), type="spinoff", cash_per_share=90)
+    )
+
+    daily, backtest = (
+        compute_metrics(panel, [len(panel.sessions) - 1])["sales_yield"].to_list()
+        for panel in (load_company_panel(session, session), load_member_panel(session))
+    )
+
+    assert daily == pytest.approx(backtest)
 
 
 def test_track_record_of_a_short_feed_is_not_called_five_years(market, client):
