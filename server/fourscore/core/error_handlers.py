@@ -6,12 +6,14 @@ from typing import Any
 import redis
 import sqlalchemy.exc
 from apiflask import APIFlask, HTTPError
-from apiflask.types import ResponseReturnValueType
 
 from fourscore.core.errors import ApiError, DependencyUnavailableError
 from fourscore.core.schemas import MAX_REQUEST_BYTES
 
 logger = logging.getLogger(__name__)
+
+ErrorReply = tuple[dict[str, Any], int, dict[str, str]]
+"""The body, status code and headers."""
 
 ERROR_CODE_BY_STATUS = {
     400: "bad_request",
@@ -31,27 +33,27 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(redis.RedisError, _handle_redis_error)
 
 
-def _handle_api_error(error: ApiError) -> ResponseReturnValueType:
+def _handle_api_error(error: ApiError) -> ErrorReply:
     if error.status_code >= 500:
         logger.error("%s (%s)", error.message, type(error.__cause__).__name__)
-    return _build_body(error.code, error.message, error.details), error.status_code
+    return _build_body(error.code, error.message, error.details), error.status_code, {}
 
 
-def _handle_database_error(error: Exception) -> ResponseReturnValueType:
+def _handle_database_error(error: Exception) -> ErrorReply:
     return _handle_dependency_error("PostgreSQL", "DATABASE_URL", error)
 
 
-def _handle_redis_error(error: Exception) -> ResponseReturnValueType:
+def _handle_redis_error(error: Exception) -> ErrorReply:
     return _handle_dependency_error("Redis", "REDIS_URL", error)
 
 
-def _handle_dependency_error(name: str, variable: str, cause: Exception) -> ResponseReturnValueType:
+def _handle_dependency_error(name: str, variable: str, cause: Exception) -> ErrorReply:
     error = DependencyUnavailableError(name, variable)
     error.__cause__ = cause
     return _handle_api_error(error)
 
 
-def _handle_http_error(error: HTTPError) -> ResponseReturnValueType:
+def _handle_http_error(error: HTTPError) -> ErrorReply:
     """Handle the errors that Flask, APIFlask and Flask-Limiter raise."""
     message = error.message or ""
     # APIFlask groups validation messages by location: {"json": {"qty": ["..."]}}.
@@ -65,7 +67,7 @@ def _handle_http_error(error: HTTPError) -> ResponseReturnValueType:
     if error.status_code == 413:
         message = f"request body must be at most {MAX_REQUEST_BYTES} bytes"
     code = ERROR_CODE_BY_STATUS.get(error.status_code, "internal_error")
-    return _build_body(code, message, field_errors), error.status_code, error.headers
+    return _build_body(code, message, field_errors), error.status_code, dict(error.headers)
 
 
 def _build_body(code: str, message: str, details: dict[str, Any]) -> dict[str, Any]:

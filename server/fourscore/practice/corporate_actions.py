@@ -61,7 +61,7 @@ _NEXT_DUE_ACTION = (
 _DELISTED_POSITIONS = (
     select(
         PracticePosition.company_id,
-        Company.delisted_on,
+        cast(Company.delisted_on, Date),
         func.coalesce(CorporateAction.cash_per_share, Company.last_price),
     )
     .join(Company, Company.id == PracticePosition.company_id)
@@ -104,9 +104,8 @@ def settle_account(account: PracticeAccount) -> None:
             _apply_split(account, action, entitled_qty)
         else:
             _apply_distribution(account, action, entitled_qty)
-    for company_id, session, price in db.session.execute(
-        _USER_DELISTED_POSITIONS, parameters
-    ).all():
+    delisted_positions = db.session.execute(_USER_DELISTED_POSITIONS, parameters).all()
+    for company_id, session, price in delisted_positions:
         _apply_delisting(account, company_id, session, price)
 
 
