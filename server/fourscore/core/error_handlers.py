@@ -12,7 +12,7 @@ from fourscore.core.schemas import MAX_REQUEST_BYTES
 
 logger = logging.getLogger(__name__)
 
-ErrorReply = tuple[dict[str, Any], int, dict[str, str]]
+ErrorReply = tuple[dict[str, Any], int, Any]
 """The body, status code and headers."""
 
 ERROR_CODE_BY_STATUS = {
@@ -67,7 +67,7 @@ def _handle_http_error(error: HTTPError) -> ErrorReply:
     if error.status_code == 413:
         message = f"request body must be at most {MAX_REQUEST_BYTES} bytes"
     code = ERROR_CODE_BY_STATUS.get(error.status_code, "internal_error")
-    return _build_body(code, message, field_errors), error.status_code, dict(error.headers)
+    return _build_body(code, message, field_errors), error.status_code, error.headers
 
 
 def _build_body(code: str, message: str, details: dict[str, Any]) -> dict[str, Any]:
