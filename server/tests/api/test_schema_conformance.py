@@ -2,7 +2,9 @@
 
 import pytest
 import schemathesis
-from hypothesis import HealthCheck, Phase, settings
+from hypothesis import HealthCheck, Phase, given, settings
+from hypothesis import strategies as st
+from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
     content_type_conformance,
@@ -24,6 +26,7 @@ CHECKS = [
 TICKERS = ["AAPL", "BRK.B", "NWND", "TWTR", "RIVN", "JPM"]
 
 schema = schemathesis.openapi.from_path(OPENAPI_PATH)
+OPERATIONS = [result.ok() for result in schema.get_all_operations()]
 
 
 @pytest.fixture
@@ -37,14 +40,14 @@ def check_case(case, app, headers):
     case.validate_response(case.call(app=app, headers=headers), checks=CHECKS)
 
 
-@schema.parametrize()
-@settings(
-    max_examples=15,
-    phases=[Phase.explicit, Phase.generate],
-    suppress_health_check=list(HealthCheck),
-)
-def test_response_matches_the_schema(case, simulated_app, headers):
-    check_case(case, simulated_app, headers)
+# Not `schema.parametrize()`: its tests share one node id, and pytest-xdist then runs only one.
+@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
+@settings(max_examples=25, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
+@given(data=st.data())
+def test_response_matches_the_schema(operation, data, simulated_app, headers):
+    cases = st.one_of(operation.as_strategy(generation_mode=mode) for mode in GenerationMode)
+
+    check_case(data.draw(cases), simulated_app, headers)
 
 
 @pytest.mark.parametrize(
