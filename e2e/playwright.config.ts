@@ -5,7 +5,7 @@ import {
   apiPort,
   apiUrl,
   appUrl,
-  EXPORTED_APP_PORT,
+  exportedAppPort,
   LOOPBACK,
   PHONE_VIEWPORT,
   REPOSITORY_ROOT,
@@ -27,7 +27,7 @@ const ownServers = [
   },
   {
     name: 'App',
-    command: `npm run export --workspace dev && npx sirv dev/dist --single --etag --quiet --host ${LOOPBACK} --port ${EXPORTED_APP_PORT}`,
+    command: `npm run export --workspace dev && npx sirv dev/dist --single --etag --quiet --host ${LOOPBACK} --port ${exportedAppPort}`,
     url: appUrl,
   },
 ];
