@@ -27,7 +27,8 @@ const ownServers = [
   },
   {
     name: 'App',
-    command: `npm run export --workspace dev && npx sirv dev/dist --single --etag --quiet --host ${LOOPBACK} --port ${exportedAppPort}`,
+    // Without --no-ignores, sirv takes a path such as /company/BRK.B for a missing file.
+    command: `npm run export --workspace dev && npx sirv dev/dist --single --no-ignores --etag --quiet --host ${LOOPBACK} --port ${exportedAppPort}`,
     url: appUrl,
   },
 ];
