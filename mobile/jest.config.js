@@ -35,5 +35,7 @@ process.env.TZ = 'America/Los_Angeles';
 
 module.exports = {
   projects: [getIOSPreset(), getAndroidPreset()].map(buildProject),
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };
