@@ -74,6 +74,8 @@ test('hidden post and blocking', async ({ page, openApp, capture }) => {
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
   await expect(getPostCard(page, post.text)).toBeHidden();
+  // The browser returns focus to the deleted post's recycled row, and scrolls the list to it.
+  await openApp('/timeline');
   await getPostCard(page, 'Three months of practice')
     .getByRole('button', { name: /^Options/ })
     .click();
