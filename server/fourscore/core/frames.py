@@ -32,7 +32,16 @@ def write_frame(table_name: str, frame: pl.DataFrame) -> None:
     )
     with _get_driver_connection().cursor() as cursor, cursor.copy(statement) as copy:
         for chunk in frame.iter_slices(100_000):
-            copy.write(chunk.write_csv(include_header=False))
+            copy.write(_format_arrays(chunk).write_csv(include_header=False))
+
+
+def _format_arrays(frame: pl.DataFrame) -> pl.DataFrame:
+    """Convert each column of numeric lists to PostgreSQL's array text, such as {1,2,3}."""
+    return frame.with_columns(
+        ("{" + pl.col(name).cast(pl.List(pl.String)).list.join(",") + "}").alias(name)
+        for name, dtype in frame.schema.items()
+        if isinstance(dtype, pl.List | pl.Array)
+    )
 
 
 def _get_driver_connection() -> psycopg.Connection[Any]:

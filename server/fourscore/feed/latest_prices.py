@@ -65,16 +65,14 @@ def update_latest_prices(company_ids: Collection[int]) -> None:
 
 def _summarize_prices(adjusted_prices: pl.DataFrame) -> pl.DataFrame:
     close = pl.col("close")
-    summaries = adjusted_prices.group_by("company_id").agg(
+    return adjusted_prices.group_by("company_id").agg(
         pl.col("date", "updated_at").last(),
         last_price=close.last(),
         previous_close=close.shift().last(),
         year_low=pl.min_horizontal("low", close).tail(SESSIONS_PER_YEAR).min(),
         year_high=pl.max_horizontal("high", close).tail(SESSIONS_PER_YEAR).max(),
-        sparkline=close.tail(SPARKLINE_SESSION_COUNT).round(SPARKLINE_DECIMALS).cast(pl.String),
+        sparkline=close.tail(SPARKLINE_SESSION_COUNT).round(SPARKLINE_DECIMALS),
     )
-    # COPY takes an array as the text {1,2,3}.
-    return summaries.with_columns(sparkline="{" + pl.col("sparkline").list.join(",") + "}")
 
 
 def _add_quotes(prices: pl.DataFrame, quotes: pl.DataFrame) -> pl.DataFrame:

@@ -45,19 +45,14 @@ def update_targets() -> None:
 def _predict_targets(model: ForecastModel, panel: PricePanel) -> pl.DataFrame:
     forecast = predict_last_session(model, panel.bars)
     recent_closes = fill_forward(panel.bars.close)[-CHART_SESSIONS:].round(6)
-    array_elements = pl.col("recent_closes").cast(pl.List(pl.String)).list.join(",")
-    return (
-        pl.DataFrame(
-            {
-                "company_id": panel.company_ids,
-                "date": panel.sessions[-1],
-                "base_price": panel.bars.close[-1],
-                "expected_change_pct": (100 * forecast.expected).round(2),
-                "low_change_pct": (100 * forecast.low).round(2),
-                "high_change_pct": (100 * forecast.high).round(2),
-                "recent_closes": recent_closes.T,
-            }
-        )
-        .drop_nans("expected_change_pct")
-        .with_columns(recent_closes=pl.concat_str(pl.lit("{"), array_elements, pl.lit("}")))
-    )
+    return pl.DataFrame(
+        {
+            "company_id": panel.company_ids,
+            "date": panel.sessions[-1],
+            "base_price": panel.bars.close[-1],
+            "expected_change_pct": (100 * forecast.expected).round(2),
+            "low_change_pct": (100 * forecast.low).round(2),
+            "high_change_pct": (100 * forecast.high).round(2),
+            "recent_closes": recent_closes.T,
+        }
+    ).drop_nans("expected_change_pct")
